@@ -1,0 +1,3 @@
+export const SAMPLE_RATE_HZ = 16_000
+export const FRAME_SIZE = 1024
+export const FRAME_DURATION_MS = (FRAME_SIZE * 1000) / SAMPLE_RATE_HZ
