@@ -36,3 +36,41 @@ export function getOppositeHand(hand: Hand): Hand {
 export function isHeldThrow({ hand, value, targetHand }: Throw): boolean {
     return value === 2 && hand === targetHand
 }
+
+export interface ScheduledThrow extends Throw {
+    beat: number
+}
+
+/** Every throw of one period, in order. */
+export function listThrows({ beats }: Pattern): ScheduledThrow[] {
+    return beats.flatMap(({ throws }, beat) =>
+        throws.map(entry => ({ ...entry, beat })),
+    )
+}
+
+/** A beat on which a hand throws, holds a 2 or is empty on a 0. */
+export interface HandBeat {
+    beat: number
+    hand: Hand
+}
+
+/** One entry for each beat of the period, in the order of the notation. */
+export function listHandBeats({ beats, isSynchronous }: Pattern): HandBeat[] {
+    const hands: Hand[] = isSynchronous ? ['left', 'right'] : ['right', 'left']
+    return beats.map((_, index) => ({
+        beat: isSynchronous ? index - (index % 2) : index,
+        hand: hands[index % 2],
+    }))
+}
+
+/** `beat` may lie beyond the first period. */
+export function getHandThrows(
+    { beats, period }: Pattern,
+    { beat, hand }: HandBeat,
+): Throw[] {
+    return beats[beat % period].throws.filter(entry => entry.hand === hand)
+}
+
+export function getMaxThrowValue(throws: Throw[]): number {
+    return Math.max(0, ...throws.map(({ value }) => value))
+}

@@ -1,0 +1,146 @@
+import { HAND_SIGNS } from '../animation/timeline'
+import { formatPoint } from './svg-path'
+import { formatThrowValue } from '../notation'
+import {
+    type HandBeat,
+    type Pattern,
+    getHandThrows,
+    isHeldThrow,
+    listHandBeats,
+} from '../pattern'
+import { type OrbitThrow, traceOrbits } from '../trace-orbits'
+import { type Point, clamp } from '../animation/geometry'
+
+export interface DiagramNode extends Point {
+    /** The throw as written, such as `5` or `2x`. */
+    label: string
+    /** Null for a 0. */
+    propIndex: number | null
+}
+
+/** A ladder diagram: time runs to the right from x = 0, along one rail for each hand. */
+export interface DiagramDrawing {
+    width: number
+    nodes: DiagramNode[]
+    /** Path data of each prop's throws. It extends beyond both ends of the rails. */
+    propPaths: string[]
+}
+
+/** The right hand's rail lies this far above the centre line, and the left hand's as far below. */
+export const RAIL_OFFSET = 42
+export const MAX_ARC_HEIGHT = 54
+export const NODE_RADIUS = 11
+
+const BEAT_WIDTH = 28
+const ARC_HEIGHT_PER_BEAT = 7.5
+
+/** More beats than the maximum would make the labels too small to read on a phone. */
+const MIN_BEAT_COUNT = 10
+const MAX_BEAT_COUNT = 16
+
+function getRailPoint({ beat, hand }: HandBeat): Point {
+    return { x: (beat + 1) * BEAT_WIDTH, y: HAND_SIGNS[hand] * RAIL_OFFSET }
+}
+
+/** The throws of a multiplex are stacked outward from the rail. */
+function getThrowPoint(entry: OrbitThrow): Point {
+    const { x, y } = getRailPoint(entry)
+    const spacing = Math.min(
+        2 * NODE_RADIUS,
+        MAX_ARC_HEIGHT / (entry.multiplexCount - 1),
+    )
+    return { x, y: y + HAND_SIGNS[entry.hand] * entry.multiplexIndex * spacing }
+}
+
+/** A crossing throw and a held 2 are straight. A throw to the same hand is an arc outside its rail. */
+function drawThrow(entry: OrbitThrow, nextEntry: OrbitThrow): string {
+    const start = getThrowPoint(entry)
+    const end = getThrowPoint({ ...nextEntry, beat: entry.beat + entry.value })
+    if (entry.hand !== entry.targetHand || isHeldThrow(entry)) {
+        return `M${formatPoint(start)}L${formatPoint(end)}`
+    }
+    const height = Math.min(entry.value * ARC_HEIGHT_PER_BEAT, MAX_ARC_HEIGHT)
+    const control = {
+        x: (start.x + end.x) / 2,
+        y: HAND_SIGNS[entry.hand] * (RAIL_OFFSET + 2 * height),
+    }
+    return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}`
+}
+
+/** Every repetition of `entry` from `startBeat` up to, but not including, `endBeat`. */
+function listRepetitions<Entry extends HandBeat>(
+    entry: Entry,
+    intervalBeats: number,
+    startBeat: number,
+    endBeat: number,
+): Entry[] {
+    const repetitions: Entry[] = []
+    const firstBeat =
+        entry.beat +
+        Math.ceil((startBeat - entry.beat) / intervalBeats) * intervalBeats
+    for (let beat = firstBeat; beat < endBeat; beat += intervalBeats) {
+        repetitions.push({ ...entry, beat })
+    }
+    return repetitions
+}
+
+function formatLabel(
+    { isSynchronous }: Pattern,
+    { hand, value, targetHand }: OrbitThrow,
+): string {
+    return (
+        formatThrowValue(value) +
+        (isSynchronous && hand !== targetHand ? 'x' : '')
+    )
+}
+
+export function drawDiagram(pattern: Pattern): DiagramDrawing {
+    const beatCount = clamp(
+        Math.max(pattern.period, 2 * pattern.propCount),
+        MIN_BEAT_COUNT,
+        MAX_BEAT_COUNT,
+    )
+    const orbits = traceOrbits(pattern)
+    const throwNodes = orbits.flatMap(({ throws, durationBeats }, propIndex) =>
+        throws
+            .flatMap(entry =>
+                listRepetitions(entry, durationBeats, 0, beatCount),
+            )
+            .map(entry => ({
+                ...getThrowPoint(entry),
+                label: formatLabel(pattern, entry),
+                propIndex,
+            })),
+    )
+    const emptyNodes = listHandBeats(pattern)
+        .filter(handBeat => getHandThrows(pattern, handBeat).length === 0)
+        .flatMap(handBeat =>
+            listRepetitions(handBeat, pattern.period, 0, beatCount),
+        )
+        .map(handBeat => ({
+            ...getRailPoint(handBeat),
+            label: '0',
+            propIndex: null,
+        }))
+    const propPaths = orbits.map(({ throws, durationBeats }) =>
+        throws
+            .flatMap((entry, index) =>
+                listRepetitions(
+                    entry,
+                    durationBeats,
+                    -entry.value,
+                    beatCount,
+                ).map(repetition =>
+                    drawThrow(repetition, throws[(index + 1) % throws.length]),
+                ),
+            )
+            .join(''),
+    )
+    // The last beat of a synchronous pattern has no throws.
+    const columnCount = pattern.isSynchronous ? beatCount : beatCount + 1
+    return {
+        width: columnCount * BEAT_WIDTH,
+        nodes: [...throwNodes, ...emptyNodes].sort((a, b) => a.x - b.x),
+        propPaths,
+    }
+}

@@ -1,0 +1,32 @@
+import type { AppTheme } from './paper-theme'
+
+const DARK_COLORS = {
+    skin: '#C9B39A',
+    skinShadow: '#9F8A73',
+    hair: '#6B5A4B',
+    face: '#2B2621',
+    shirt: '#3C4C5B',
+    shirtTrim: '#4B5F72',
+    trousers: '#4A4A4A',
+    propOutline: '#1A1A1A',
+    propAccent: '#FFFFFF',
+}
+
+export type JugglerColors = typeof DARK_COLORS
+
+const LIGHT_COLORS: JugglerColors = {
+    skin: '#E3CBAE',
+    skinShadow: '#BFA382',
+    hair: '#5F5247',
+    face: '#43392F',
+    shirt: '#CDE3F1',
+    shirtTrim: '#A9CBE3',
+    trousers: '#9C9A94',
+    propOutline: '#33312C',
+    propAccent: '#FFFFFF',
+}
+
+/** The figure is muted, so that the props stand out in front of it. */
+export function getJugglerColors({ dark }: AppTheme): JugglerColors {
+    return dark ? DARK_COLORS : LIGHT_COLORS
+}
