@@ -33,10 +33,13 @@ export function JugglerArms({
     return (
         <G>
             <AnimatedShape paths={paths} name="upperArms" {...skinPaint} />
+            <AnimatedShape paths={paths} name="sleeves" fill={colors.shirt} />
             <AnimatedShape
                 paths={paths}
-                name="sleeves"
-                fill={colors.shirtTrim}
+                name="cuffs"
+                {...ROUND_LINE}
+                stroke={colors.shirtTrim}
+                strokeWidth={1.5}
             />
             <AnimatedShape paths={paths} name="farForearm" {...skinPaint} />
             <AnimatedShape paths={paths} name="nearForearm" {...skinPaint} />

@@ -17,6 +17,8 @@ export const JUGGLER_BOUNDS: SceneBounds = {
     bottom: -30,
 }
 
+export const FACE_CENTER: Point = { x: 0, y: 55 }
+
 const PROP_MARGIN_CM = 4
 /** Covers the fingers, and the swing of a hand beyond its keyframes. */
 const HAND_MARGIN_CM = 10
@@ -60,14 +62,14 @@ function scoreStillPicture(positions: Point[]): number {
     let heightSum = 0
     positions.forEach((position, index) => {
         heightSum += position.y
-        for (const other of positions.slice(index + 1)) {
+        for (const other of [...positions.slice(index + 1), FACE_CENTER]) {
             minDistance = Math.min(minDistance, getDistance(position, other))
         }
     })
     return minDistance + heightSum / positions.length
 }
 
-/** The beat that shows the pattern best in one picture: the props are high and apart. */
+/** The beat that shows the pattern best in one picture: the props are high, apart and clear of the face. */
 export function findStillBeat(timeline: Timeline): number {
     const searchBeats = Math.min(timeline.period, STILL_SEARCH_BEATS)
     const scores = Array.from(

@@ -8,7 +8,7 @@ import { clamp, interpolate } from '../animation/geometry'
 /** Centimetres from the centre of the palm, with y toward the prop. */
 type Finger = [baseX: number, tipX: number, tipY: number]
 
-/** From the little finger to the thumb. */
+/** Five digits in clockwise order, so that none cross while two shapes are blended. */
 type HandShape = Finger[]
 
 const FRONT_OPEN: HandShape = [
@@ -26,18 +26,18 @@ const FRONT_CUPPED: HandShape = [
     [1.6, 5.3, 3.6],
 ]
 const SIDE_OPEN: HandShape = [
-    [0, 6, -0.6],
-    [0.5, 7.6, 0.6],
-    [1, 8, 2],
-    [1, 6.8, 3],
-    [-1.5, 1, 4],
+    [-1, 0.6, 3.8],
+    [0, 5.4, 3.2],
+    [0.5, 7.4, 2.4],
+    [1, 8.2, 1],
+    [1, 7.4, -0.8],
 ]
 const SIDE_CUPPED: HandShape = [
-    [-0.5, 1.2, 2],
-    [0, 3.2, 2.8],
-    [0.5, 5, 3.6],
-    [1, 5.6, 4.4],
-    [-1.5, -3.4, 3.2],
+    [-1.5, -3.6, 3.2],
+    [-0.5, 0.8, 1.8],
+    [0, 2.8, 2.4],
+    [0.5, 4.5, 3.2],
+    [1, 5.6, 4.2],
 ]
 const FIST: HandShape = [
     [-2, -3, 2.6],
@@ -65,7 +65,12 @@ function interpolateShape(
 
 function orientShape(shape: HandShape, sign: number): HandShape {
     'worklet'
-    return shape.map(([baseX, tipX, tipY]) => [sign * baseX, sign * tipX, tipY])
+    const fingers = shape.map(([baseX, tipX, tipY]): Finger => [
+        sign * baseX,
+        sign * tipX,
+        tipY,
+    ])
+    return sign < 0 ? fingers.reverse() : fingers
 }
 
 /** The fingers point at the viewer, and turn sideways with the forearm. */

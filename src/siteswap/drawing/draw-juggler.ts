@@ -1,4 +1,4 @@
-import type { Hand } from '../pattern'
+import { FACE_CENTER } from '../animation/framing'
 import type { JugglerPose } from '../animation/poses'
 import type { PropId } from '../../models/prop'
 import { drawFingers } from './draw-hand'
@@ -12,35 +12,41 @@ import {
 } from './svg-path'
 import {
     type Point,
-    type Pose,
     clamp,
     createPoseToward,
     getDistance,
-    interpolatePoint,
 } from '../animation/geometry'
 
 /** In drawing order. Where the arms cross, the forearm of the higher hand is the near one. */
 export type ArmPaths = Record<
-    'upperArms' | 'sleeves' | 'farForearm' | 'nearForearm' | 'fingers',
+    | 'upperArms'
+    | 'sleeves'
+    | 'cuffs'
+    | 'farForearm'
+    | 'nearForearm'
+    | 'fingers',
     string
 >
 
 const SHOULDER_RADIUS_CM = 4.5
 const ELBOW_RADIUS_CM = 3.6
 
-const FACE_CENTER: Point = { x: 0, y: 55 }
 /** The eyes and the mouth shift by this fraction of the distance to the gaze target. */
 const GAZE_FACTOR = 0.05
 const MAX_GAZE_SHIFT_CM = 1.2
 
-function drawSleeve({ shoulder, elbow }: ArmJoints): string {
+function drawSleeve({
+    shoulder,
+    elbow,
+}: ArmJoints): Record<'sleeve' | 'cuff', string> {
     'worklet'
     const format = createPointFormatter(createPoseToward(shoulder, elbow))
     const length = getDistance(shoulder, elbow) / 2
-    return (
-        `M${format(5.4, 0)}${drawHalfCircleTo(format(-5.4, 0))}` +
-        `L${format(-4.9, length)}Q${format(0, length + 1.5)} ${format(4.9, length)}Z`
-    )
+    const cuff = `M${format(-4.6, length)}Q${format(0, length + 1.5)} ${format(4.6, length)}`
+    return {
+        sleeve: `${cuff}L${format(5.5, 0)}${drawHalfCircleTo(format(-5.5, 0))}Z`,
+        cuff,
+    }
 }
 
 /** The path is open at the elbow, so that its outline does not cut across the joint. */
@@ -66,6 +72,7 @@ export function drawArms(
     const paths = {
         upperArms: EMPTY_PATH,
         sleeves: EMPTY_PATH,
+        cuffs: EMPTY_PATH,
         farForearm: EMPTY_PATH,
         nearForearm: EMPTY_PATH,
         fingers: EMPTY_PATH,
@@ -75,13 +82,15 @@ export function drawArms(
         const handLayer = pose[hand].depth < 0 ? 'back' : 'front'
         if (handLayer === layer) {
             const joints = getArmJoints(hand, pose[hand], propId)
+            const { sleeve, cuff } = drawSleeve(joints)
             paths.upperArms += drawCapsule(
                 joints.shoulder,
                 SHOULDER_RADIUS_CM,
                 joints.elbow,
                 ELBOW_RADIUS_CM,
             )
-            paths.sleeves += drawSleeve(joints)
+            paths.sleeves += sleeve
+            paths.cuffs += cuff
             paths[hand === nearHand ? 'nearForearm' : 'farForearm'] =
                 drawForearm(joints)
             paths.fingers += drawFingers(hand, joints, pose[hand].grip, propId)

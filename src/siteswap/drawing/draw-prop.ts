@@ -19,8 +19,8 @@ const TRAIL_MS = 210
 const TRAIL_SEGMENT_COUNT = 6
 const TRAIL_RADIUS_CM: Record<PropId, number> = {
     balls: 3.8,
-    clubs: 2,
-    rings: 2,
+    clubs: 1.6,
+    rings: 1.1,
 }
 
 const RING_WIDTH_CM = 3.2
