@@ -1,0 +1,4 @@
+import type { PolishMessages } from '../polish-messages'
+import type { tricks as english } from '../en/tricks'
+
+export const tricks: PolishMessages<typeof english> = {}
