@@ -1,0 +1,61 @@
+import type { AppServices } from '../types/app-services'
+import { Keyboard } from 'react-native'
+import { STORED_DATA_KEY } from './query-keys'
+import { useRef } from 'react'
+import { useServices } from './use-services'
+import { useSnackbar } from './use-snackbar'
+import { useTranslation } from 'react-i18next'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+
+export interface StoredMutation<Input, Result = void> {
+    /** Ignored while a write of this mutation is in progress, so that a double tap writes once. */
+    mutate: (input: Input, onSuccess?: (result: Result) => void) => void
+    isPending: boolean
+}
+
+/** Writes stored data and reloads the queries. A failure shows a snackbar that repeats the write. */
+export function useStoredMutation<Input, Result>(
+    writeData: (services: AppServices, input: Input) => Promise<Result>,
+): StoredMutation<Input, Result> {
+    const { t } = useTranslation()
+    const services = useServices()
+    const queryClient = useQueryClient()
+    const showSnackbar = useSnackbar()
+    const isWritingRef = useRef(false)
+    const mutation = useMutation({
+        mutationFn: (input: Input) => writeData(services, input),
+        onSuccess: () => {
+            // Not awaited: a screen that deletes its own data must close before it reloads.
+            queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] })
+        },
+        onSettled: () => {
+            isWritingRef.current = false
+        },
+    })
+
+    function mutate(input: Input, onSuccess?: (result: Result) => void): void {
+        if (isWritingRef.current) {
+            return
+        }
+        isWritingRef.current = true
+        if (mutation.isError) {
+            // The previous failure's retry action would now write a duplicate.
+            showSnackbar(null)
+        }
+        mutation.mutate(input, {
+            onSuccess: result => onSuccess?.(result),
+            onError: () => {
+                Keyboard.dismiss()
+                showSnackbar({
+                    text: t('common.writeFailed'),
+                    action: {
+                        label: t('common.retry'),
+                        onPress: () => mutate(input, onSuccess),
+                    },
+                })
+            },
+        })
+    }
+
+    return { mutate, isPending: mutation.isPending }
+}
