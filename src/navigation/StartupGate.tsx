@@ -1,0 +1,36 @@
+import { AppearanceProvider } from '../context/AppearanceProvider'
+import { FailureScreen } from '../screens/FailureScreen'
+import { LoadingView } from '../components/molecules/LoadingView'
+import type { ReactElement } from 'react'
+import { RootStack } from './RootStack'
+import { SettingsContext } from '../context/settings-context'
+import { SnackbarProvider } from '../context/snackbar-context'
+import { useStartup } from '../hooks/use-startup'
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+    return <FailureScreen failure="crash" onRetry={resetErrorBoundary} />
+}
+
+/** Shows the app once the database is ready, and the reason when it is not. */
+export function StartupGate(): ReactElement {
+    const { settings, failure, retry } = useStartup()
+
+    return (
+        <AppearanceProvider
+            language={settings?.language}
+            theme={settings?.theme}>
+            {failure && <FailureScreen failure={failure} onRetry={retry} />}
+            {!failure && !settings && <LoadingView />}
+            {settings && (
+                <SettingsContext value={settings}>
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                        <SnackbarProvider>
+                            <RootStack />
+                        </SnackbarProvider>
+                    </ErrorBoundary>
+                </SettingsContext>
+            )}
+        </AppearanceProvider>
+    )
+}
