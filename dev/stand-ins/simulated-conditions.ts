@@ -1,0 +1,11 @@
+/** Conditions of a phone that the panel switches and the stand-ins obey. */
+export const simulatedConditions = {
+    isPermissionRefused: false,
+    isReadFailing: false,
+    isReadStalled: false,
+    isWriteFailing: false,
+    isMailAppMissing: false,
+    isSoundAccelerated: false,
+}
+
+export type ConditionName = keyof typeof simulatedConditions
