@@ -11,6 +11,7 @@ module.exports = {
     transformIgnorePatterns: [
         'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@faker-js|d3-[^/]*|internmap|nanoid)/)',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/fail-on-console.ts'],
     setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
         '<rootDir>/test/setup/environment.ts',

@@ -1,0 +1,73 @@
+import { translators } from '../src/locales/translators'
+import { test as baseTest, expect } from '@playwright/test'
+
+/** Warnings that react-native-web prints for libraries written for the phone. */
+const LIBRARY_WARNING_PATTERN =
+    /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props/
+
+function createPreviewDriver(page, language) {
+    const phone = page.locator('#phone')
+    const panel = page.locator('#panel')
+
+    /** Clicks a button or checkbox of the panel without scrolling the app out of view. */
+    async function clickPanelControl(label) {
+        await panel.getByText(label, { exact: true }).dispatchEvent('click')
+    }
+
+    function getControl(label) {
+        return phone
+            .getByLabel(label, { exact: true })
+            .filter({ visible: true })
+            .last()
+    }
+
+    return {
+        phone,
+        t: translators[language].t,
+        clickPanelControl,
+        getControl,
+        pressControl: label => getControl(label).click(),
+        getText: text =>
+            phone
+                .getByText(text, { exact: true })
+                .filter({ visible: true })
+                .last(),
+        /** Runs an action of the panel's Data group and waits until the app has restarted. */
+        async runDataAction(label) {
+            const launchCount = Number(
+                await phone.getAttribute('data-launch-count'),
+            )
+            await clickPanelControl(label)
+            await expect(phone).toHaveAttribute(
+                'data-launch-count',
+                String(launchCount + 1),
+            )
+        },
+    }
+}
+
+/** `preview` opens a fresh install and fails the test on any console error or warning. */
+export const test = baseTest.extend({
+    preview: async ({ page, locale, colorScheme }, runTest) => {
+        const consoleMessages = []
+        page.on('pageerror', error => consoleMessages.push(error.message))
+        page.on('console', message => {
+            const isProblem = ['error', 'warning'].includes(message.type())
+            if (isProblem && !LIBRARY_WARNING_PATTERN.test(message.text())) {
+                consoleMessages.push(message.text())
+            }
+        })
+        const preview = createPreviewDriver(page, locale === 'pl' ? 'pl' : 'en')
+        await page.goto('/')
+        await preview
+            .getControl(preview.t('common.tabs.Settings'))
+            .waitFor({ timeout: 90_000 })
+        if (colorScheme === 'light') {
+            await preview.runDataAction('Switch theme')
+        }
+
+        await runTest(preview)
+
+        expect(consoleMessages).toEqual([])
+    },
+})

@@ -1,0 +1,19 @@
+import { test } from './screenshot-fixture'
+
+test('startup states', async ({ preview, saveScreenshot }) => {
+    await preview.clickPanelControl('Stall reads')
+    await preview.runDataAction('Restart app')
+    await saveScreenshot('startup-loading')
+
+    await preview.clickPanelControl('Fail reads')
+    await preview.clickPanelControl('Stall reads')
+    await preview.getText(preview.t('common.failures.database.title')).waitFor()
+    await saveScreenshot('startup-database-error')
+
+    await preview.clickPanelControl('Fail reads')
+    await preview.runDataAction('Mark database as newer')
+    await preview
+        .getText(preview.t('common.failures.newerVersion.title'))
+        .waitFor()
+    await saveScreenshot('startup-newer-version')
+})
