@@ -1,1 +1,6 @@
-export const tricks = {}
+export const tricks = {
+    picture: {
+        animation: 'Animation of a juggler performing siteswap {{siteswap}}',
+        diagram: 'Diagram of the throws in siteswap {{siteswap}}',
+    },
+}
