@@ -11,7 +11,10 @@ function createPreviewDriver(page, language) {
 
     /** Clicks a button or checkbox of the panel without scrolling the app out of view. */
     async function clickPanelControl(label) {
-        await panel.getByText(label, { exact: true }).dispatchEvent('click')
+        const button = panel.getByRole('button', { name: label, exact: true })
+        await button
+            .or(panel.getByLabel(label, { exact: true }))
+            .dispatchEvent('click')
     }
 
     function getControl(label) {
