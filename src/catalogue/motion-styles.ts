@@ -57,12 +57,12 @@ export const MOTION_STYLES: Record<BuiltInTrickId, MotionStyle> = {
         ],
     },
     'yo-yo': {
-        beatMs: 220,
+        beatMs: 200,
         isYoYo: true,
         steps: [
-            { release: [0, 0], catch: [28, 0] },
+            { release: [6, -8], catch: [32, -8] },
             { release: [30, 0], catch: [30, 0] },
-            { release: [28, 0], catch: [0, 0] },
+            { release: [32, -8], catch: [6, -8] },
             { release: [30, 0], catch: [30, 0] },
         ],
     },
@@ -137,10 +137,10 @@ export const MOTION_STYLES: Record<BuiltInTrickId, MotionStyle> = {
         steps: [{ release: [15, 0], catch: [38, 0] }],
     },
     backcrosses: {
-        beatMs: 420,
+        beatMs: 390,
         dwellBeats: 1,
         isBehindBack: true,
-        steps: [{ release: [-12, -15], catch: [32, 20] }],
+        steps: [{ release: [-12, 0], catch: [32, 20] }],
     },
     'rubensteins-revenge': {
         beatMs: 230,

@@ -1,5 +1,8 @@
 export type Hand = 'left' | 'right'
 
+/** The direction of each hand from the body's midline. */
+export const HAND_SIGNS: Record<Hand, number> = { left: -1, right: 1 }
+
 export interface Throw {
     hand: Hand
     /** The number of beats until the prop is thrown again; at least 1. */

@@ -1,7 +1,12 @@
-import { type Pattern, type ScheduledThrow, listThrows } from './pattern'
+import {
+    HAND_SIGNS,
+    type Pattern,
+    type ScheduledThrow,
+    listThrows,
+} from './pattern'
 
 export interface OrbitThrow extends ScheduledThrow {
-    /** The index among the `multiplexCount` throws that this hand makes on this beat. */
+    /** The index among the `multiplexCount` throws that this hand makes on this beat; throws to the left hand come first. */
     multiplexIndex: number
     multiplexCount: number
 }
@@ -16,9 +21,11 @@ export interface Orbit {
 function listOrbitThrows(pattern: Pattern): OrbitThrow[] {
     const throws = listThrows(pattern)
     return throws.map(entry => {
-        const group = throws.filter(
-            ({ beat, hand }) => beat === entry.beat && hand === entry.hand,
-        )
+        const group = throws
+            .filter(
+                ({ beat, hand }) => beat === entry.beat && hand === entry.hand,
+            )
+            .sort((a, b) => HAND_SIGNS[a.targetHand] - HAND_SIGNS[b.targetHand])
         return {
             ...entry,
             multiplexIndex: group.indexOf(entry),

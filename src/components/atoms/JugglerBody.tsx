@@ -33,7 +33,7 @@ export function JugglerBody({ pose }: JugglerBodyProps): ReactElement {
         <G>
             <Defs>
                 <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                    <Stop offset={0.2} stopColor={colors.trousers} />
+                    <Stop offset={0.4} stopColor={colors.trousers} />
                     <Stop
                         offset={1}
                         stopColor={colors.trousers}

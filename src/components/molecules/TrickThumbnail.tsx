@@ -60,15 +60,24 @@ export function TrickThumbnail({
                     d={carries}
                     {...ROUND_LINE}
                     stroke={outline}
-                    strokeOpacity={0.6}
+                    strokeOpacity={0.4}
                 />
                 <Path
                     d={flights}
                     {...ROUND_LINE}
                     stroke={outline}
-                    strokeWidth={1.1}
+                    strokeOpacity={0.8}
                 />
-                {props.map((center, index) => (
+                {props.map(({ trail }, index) => (
+                    <Path
+                        key={index}
+                        d={trail}
+                        {...ROUND_LINE}
+                        stroke={propColors[index]}
+                        strokeWidth={1.7}
+                    />
+                ))}
+                {props.map(({ center }, index) => (
                     <Path
                         key={index}
                         d={drawCircle(center, PROP_RADIUS)}

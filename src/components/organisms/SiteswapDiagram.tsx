@@ -1,5 +1,5 @@
 import { DiagramThrow } from '../atoms/DiagramThrow'
-import { HAND_SIGNS } from '../../siteswap/animation/timeline'
+import { HAND_SIGNS } from '../../siteswap/pattern'
 import { PatternCanvas } from '../atoms/PatternCanvas'
 import { ROUND_LINE } from '../../siteswap/drawing/svg-path'
 import { getPropColors } from '../../theme/prop-colors'

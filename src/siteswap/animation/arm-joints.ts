@@ -1,7 +1,7 @@
-import type { Hand } from '../pattern'
 import { PROP_DIMENSIONS } from './prop-dimensions'
 import type { PropId } from '../../models/prop'
-import { HAND_DEPTH_CM, HAND_SIGNS, type HandPose } from './timeline'
+import { HAND_DEPTH_CM, type HandPose } from './timeline'
+import { HAND_SIGNS, type Hand } from '../pattern'
 import {
     type Point,
     type Pose,

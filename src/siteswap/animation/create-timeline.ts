@@ -45,6 +45,7 @@ function createMotionPlan(pattern: Pattern, style: MotionStyle): MotionPlan {
 /** The track of a hand that holds its prop, palm down, above the first prop. */
 function createYoYoTrack(timeline: Timeline): Track<HandKeyframe> {
     const { durationBeats } = timeline.props[0]
+    const { x } = timeline.hands.right.entries[0].pose
     const { radiusCm, gripDistanceCm } = PROP_DIMENSIONS[timeline.propId]
     const offsetCm = 2 * radiusCm + YO_YO_CLEARANCE_CM - gripDistanceCm
     const waypoints = Array.from(
@@ -54,7 +55,7 @@ function createYoYoTrack(timeline: Timeline): Track<HandKeyframe> {
             const y = getPropPose(timeline, 0, beat).y + offsetCm
             return {
                 beat,
-                pose: { ...NEUTRAL_POSE, y, tilt: 0, roll: 1, grip: 1 },
+                pose: { ...NEUTRAL_POSE, x, y, tilt: 0, roll: 1, grip: 1 },
             }
         },
     )

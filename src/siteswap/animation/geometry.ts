@@ -1,4 +1,7 @@
-/** Centimetres. x runs from the body's midline to the right, and y up from the resting hands. */
+/**
+ * Centimetres. x runs from the body's midline to the right, and y up from the
+ * resting hands. The juggler is the user's mirror image: the right hand is on the right.
+ */
 export interface Point {
     x: number
     y: number

@@ -1,11 +1,6 @@
 import type { Point } from './geometry'
 import {
     HAND_SIGNS,
-    type HandKeyframe,
-    type HandPose,
-    type Track,
-} from './timeline'
-import {
     type Hand,
     type HandBeat,
     type Pattern,
@@ -15,6 +10,7 @@ import {
     listHandBeats,
     listThrows,
 } from '../pattern'
+import type { HandKeyframe, HandPose, Track } from './timeline'
 import {
     type HandStep,
     type MotionStyle,
@@ -50,7 +46,7 @@ const GRIP_SPEED = 2.5
 const CONTACT_GRIP = 0.5
 
 /** A hand passes the hip on its way behind the back, and again on its way out. */
-const HIP_POSITION: Point = { x: 30, y: -12 }
+const HIP_POSITION: Point = { x: 31, y: -6 }
 const HIP_OFFSETS_BEATS = [-0.55, 0.45]
 const BEHIND_BACK_DEPTH_CM = -14
 

@@ -1,13 +1,12 @@
-import type { Hand } from '../pattern'
 import { PROP_DIMENSIONS } from './prop-dimensions'
-import {
-    type Flight,
-    HAND_SIGNS,
-    type HandKeyframe,
-    type HandPose,
-    type Timeline,
-    type Track,
+import type {
+    Flight,
+    HandKeyframe,
+    HandPose,
+    Timeline,
+    Track,
 } from './timeline'
+import { HAND_SIGNS, type Hand } from '../pattern'
 import { type Point, type Pose, interpolate } from './geometry'
 
 export interface PropPose extends Pose {
@@ -81,10 +80,9 @@ export function getHeldPose(
     const { x, y, depth, tilt } = getHandPose(hands[hand], beat)
     const { gripDistanceCm, tiltFactor, slotSpacingCm, slotAngleRadians } =
         PROP_DIMENSIONS[propId]
-    const sign = HAND_SIGNS[hand]
-    const angle = sign * (tilt * tiltFactor + slot * slotAngleRadians)
+    const angle = HAND_SIGNS[hand] * tilt * tiltFactor + slot * slotAngleRadians
     return {
-        x: x + sign * slot * slotSpacingCm + gripDistanceCm * Math.sin(angle),
+        x: x + slot * slotSpacingCm + gripDistanceCm * Math.sin(angle),
         y: y + gripDistanceCm * Math.cos(angle),
         angle,
         hand,

@@ -1,14 +1,8 @@
 import type { MotionPlan } from './hand-track'
 import { getFlightBeats } from './motion-style'
 import { getHeldPose } from './poses'
-import { isHeldThrow } from '../pattern'
-import {
-    type Flight,
-    HAND_SIGNS,
-    type PropSegment,
-    type Timeline,
-    type Track,
-} from './timeline'
+import type { Flight, PropSegment, Timeline, Track } from './timeline'
+import { HAND_SIGNS, isHeldThrow } from '../pattern'
 import type { Orbit, OrbitThrow } from '../trace-orbits'
 
 /** More than two props in one hand overlap, so that they stay within its reach. */

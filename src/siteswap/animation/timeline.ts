@@ -2,9 +2,6 @@ import type { Hand } from '../pattern'
 import type { PropId } from '../../models/prop'
 import type { Point, Pose } from './geometry'
 
-/** The sign of x on each hand's side. The juggler is the user's mirror image. */
-export const HAND_SIGNS: Record<Hand, number> = { left: -1, right: 1 }
-
 /** The usual distance of the hands in front of the body, in centimetres. */
 export const HAND_DEPTH_CM = 26
 
@@ -42,7 +39,7 @@ export interface PropSegment {
     flight: Flight | null
     flightBeats: number
     targetHand: Hand
-    /** The prop's offset among the props that share its hand; 0 when it is alone. */
+    /** The prop's offset to the right among the props that share its hand; 0 when it is alone. */
     startSlot: number
     endSlot: number
 }

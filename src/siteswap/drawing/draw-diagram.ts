@@ -1,7 +1,7 @@
-import { HAND_SIGNS } from '../animation/timeline'
 import { formatPoint } from './svg-path'
 import { formatThrowValue } from '../notation'
 import {
+    HAND_SIGNS,
     type HandBeat,
     type Pattern,
     getHandThrows,

@@ -1,8 +1,7 @@
 import type { ArmJoints } from '../animation/arm-joints'
-import { HAND_SIGNS } from '../animation/timeline'
-import type { Hand } from '../pattern'
 import type { PropId } from '../../models/prop'
 import { createPointFormatter } from './svg-path'
+import { HAND_SIGNS, type Hand } from '../pattern'
 import { clamp, interpolate } from '../animation/geometry'
 
 /** Centimetres from the centre of the palm, with y toward the prop. */

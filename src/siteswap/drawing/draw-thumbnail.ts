@@ -10,7 +10,8 @@ export interface ThumbnailDrawing {
     flights: string
     /** Path data of the props in the hands. */
     carries: string
-    props: Point[]
+    /** The trail shows which way a prop moves, which alone tells a cascade from its reverse. */
+    props: { center: Point; trail: string }[]
 }
 
 /** A thumbnail is a square around the origin. */
@@ -22,6 +23,7 @@ const FULL_WIDTH_CM = 66
 const FULL_HEIGHT_CM = 54
 
 const CURVE_SEGMENT_COUNT = 12
+const TRAIL_BEATS = 0.8
 
 function sampleCurve(
     timeline: Timeline,
@@ -100,9 +102,17 @@ export function drawThumbnail(timeline: Timeline): ThumbnailDrawing {
                 curve => `M${curve.map(scalePoint).map(formatPoint).join('L')}`,
             )
             .join('')
-    return {
-        flights: drawCurves(flights),
-        carries: drawCurves(carries),
-        props: getPropPoses(timeline, findStillBeat(timeline)).map(scalePoint),
-    }
+    const stillBeat = findStillBeat(timeline)
+    const props = getPropPoses(timeline, stillBeat).map((pose, propIndex) => ({
+        center: scalePoint(pose),
+        trail: drawCurves([
+            sampleCurve(
+                timeline,
+                propIndex,
+                stillBeat - TRAIL_BEATS,
+                stillBeat,
+            ),
+        ]),
+    }))
+    return { flights: drawCurves(flights), carries: drawCurves(carries), props }
 }
