@@ -1,4 +1,14 @@
+import { ATTEMPTS_TABLE } from './attempts'
+import type { AttemptResult } from '../../models/attempt'
 import type { Database } from '../../types/database'
+import type { AttemptFilter, DatedAttempt } from '../../models/statistics'
+
+/** Its parameters are the trick id and the prop id or null. */
+const SELECT_DATED_ATTEMPTS = `
+    SELECT attempts.id, session_id AS sessionId, prop_id AS propId,
+           local_date AS localDate, catches, duration_ms AS durationMs
+    FROM sessions JOIN attempts ON session_id = sessions.id
+    WHERE sessions.trick_id = ? AND prop_id = COALESCE(?, prop_id)`
 
 /** Maps the id of each trick that has an attempt to its highest count with any prop. */
 export async function selectRecordCatchesByTrick(
@@ -10,4 +20,39 @@ export async function selectRecordCatchesByTrick(
          FROM tricks WHERE catches IS NOT NULL`,
     )
     return new Map(rows.map(row => [row.trickId, row.catches]))
+}
+
+/** Returns the first attempt with the highest `field` on `localDate`, which must have an attempt. */
+export async function selectBestAttemptOfDay(
+    database: Database,
+    { trickId, propId }: AttemptFilter,
+    localDate: string,
+    field: keyof AttemptResult,
+): Promise<DatedAttempt> {
+    const [attempt] = await database.query<DatedAttempt>(
+        `${SELECT_DATED_ATTEMPTS} AND local_date = ?
+         ORDER BY ${ATTEMPTS_TABLE.columns[field]} DESC, started_at, created_at, attempts.rowid
+         LIMIT 1`,
+        [trickId, propId, localDate],
+    )
+    if (!attempt) {
+        throw new Error(
+            `trickId ${trickId} has no attempt on localDate ${localDate}`,
+        )
+    }
+    return attempt
+}
+
+/** Returns at most `limit` attempts, newest first. */
+export function selectRecentAttempts(
+    database: Database,
+    { trickId, propId }: AttemptFilter,
+    limit: number,
+): Promise<DatedAttempt[]> {
+    return database.query<DatedAttempt>(
+        `${SELECT_DATED_ATTEMPTS}
+         ORDER BY local_date DESC, started_at DESC, created_at DESC, attempts.rowid DESC
+         LIMIT ?`,
+        [trickId, propId, limit],
+    )
 }

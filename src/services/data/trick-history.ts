@@ -1,0 +1,81 @@
+import type { DataServices } from './data-services'
+import type { Database } from '../../types/database'
+import { PROP_IDS } from '../../models/prop'
+import { maxIndex } from 'd3-array'
+import { mergeDailyResults } from '../../utils/trick-results'
+import { selectDailyResults } from '../local/attempt-aggregates'
+import { selectTrick } from '../local/tricks'
+import type {
+    AttemptFilter,
+    DailyResult,
+    TrickHistory,
+    TrickResults,
+} from '../../models/statistics'
+import { selectBestAttemptOfDay, selectRecentAttempts } from '../local/records'
+
+const RECENT_ATTEMPT_COUNT = 10
+
+async function loadTrickResults(
+    database: Database,
+    filter: AttemptFilter,
+    dailyResults: DailyResult[],
+): Promise<TrickResults> {
+    // `maxIndex` returns the first maximum, because a tie is not a new record.
+    const countDay =
+        dailyResults[maxIndex(dailyResults, day => day.bestCatches)]
+    const durationDay =
+        dailyResults[maxIndex(dailyResults, day => day.longestDurationMs)]
+    const [countRecord, longestAttempt, recentAttempts] = await Promise.all([
+        selectBestAttemptOfDay(database, filter, countDay.localDate, 'catches'),
+        selectBestAttemptOfDay(
+            database,
+            filter,
+            durationDay.localDate,
+            'durationMs',
+        ),
+        selectRecentAttempts(database, filter, RECENT_ATTEMPT_COUNT),
+    ])
+    return {
+        propId: filter.propId,
+        dailyResults,
+        countRecord,
+        durationRecord: longestAttempt.durationMs > 0 ? longestAttempt : null,
+        recentAttempts,
+    }
+}
+
+/**
+ * Returns null for a trick without attempts. One aggregation over the attempts serves every prop
+ * filter and chart range; the further queries read single days.
+ */
+export async function loadTrickHistory(
+    { database }: DataServices,
+    trickId: string,
+): Promise<TrickHistory | null> {
+    const [trick, rows] = await Promise.all([
+        selectTrick(database, trickId),
+        selectDailyResults(database, trickId),
+    ])
+    if (!trick || rows.length === 0) {
+        return null
+    }
+    const trainedPropIds = PROP_IDS.filter(propId =>
+        rows.some(row => row.propId === propId),
+    )
+    const filterPropIds = trainedPropIds.length > 1 ? trainedPropIds : []
+    const [overallResults, ...propResults] = await Promise.all([
+        loadTrickResults(
+            database,
+            { trickId, propId: null },
+            mergeDailyResults(rows),
+        ),
+        ...filterPropIds.map(propId =>
+            loadTrickResults(
+                database,
+                { trickId, propId },
+                rows.filter(row => row.propId === propId),
+            ),
+        ),
+    ])
+    return { trick, overallResults, propResults }
+}
