@@ -2,6 +2,7 @@ import type { AppServices } from '../types/app-services'
 import { Keyboard } from 'react-native'
 import { STORED_DATA_KEY } from './query-keys'
 import { useRef } from 'react'
+import { useReminders } from './use-reminders'
 import { useServices } from './use-services'
 import { useSnackbar } from './use-snackbar'
 import { useTranslation } from 'react-i18next'
@@ -13,13 +14,17 @@ export interface StoredMutation<Input, Result = void> {
     isPending: boolean
 }
 
-/** Writes stored data and reloads the queries. A failure shows a snackbar that repeats the write. */
+/**
+ * Writes stored data, then updates the queries and the reminders.
+ * A failure shows a snackbar that repeats the write.
+ */
 export function useStoredMutation<Input, Result>(
     writeData: (services: AppServices, input: Input) => Promise<Result>,
 ): StoredMutation<Input, Result> {
     const { t } = useTranslation()
     const services = useServices()
     const queryClient = useQueryClient()
+    const reminders = useReminders()
     const showSnackbar = useSnackbar()
     const isWritingRef = useRef(false)
     const mutation = useMutation({
@@ -27,6 +32,7 @@ export function useStoredMutation<Input, Result>(
         onSuccess: () => {
             // Not awaited: a screen that deletes its own data must close before it reloads.
             queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] })
+            reminders.rebuild()
         },
         onSettled: () => {
             isWritingRef.current = false

@@ -5,11 +5,19 @@ import type { ReactElement } from 'react'
 import { RootStack } from './RootStack'
 import { SettingsContext } from '../context/settings-context'
 import { SnackbarProvider } from '../context/snackbar-context'
+import { useReminderSync } from '../hooks/use-reminder-sync'
+import { useSharedFileCleanup } from '../hooks/use-shared-file-cleanup'
 import { useStartup } from '../hooks/use-startup'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
     return <FailureScreen failure="crash" onRetry={resetErrorBoundary} />
+}
+
+function StartedApp(): ReactElement {
+    useReminderSync()
+    useSharedFileCleanup()
+    return <RootStack />
 }
 
 /** Shows the app once the database is ready, and the reason when it is not. */
@@ -26,7 +34,7 @@ export function StartupGate(): ReactElement {
                 <SettingsContext value={settings}>
                     <ErrorBoundary FallbackComponent={CrashScreen}>
                         <SnackbarProvider>
-                            <RootStack />
+                            <StartedApp />
                         </SnackbarProvider>
                     </ErrorBoundary>
                 </SettingsContext>

@@ -1,0 +1,5 @@
+import type { ObservableReminders } from '../services/data/reminders'
+import { createContext } from 'react'
+
+export const RemindersContext = createContext<ObservableReminders | null>(null)
+RemindersContext.displayName = 'RemindersContext'

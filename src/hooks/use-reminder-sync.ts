@@ -1,0 +1,57 @@
+import type { ReminderFailure } from '../services/data/reminders'
+import { RemindersContext } from '../context/reminders-context'
+import { STORED_DATA_KEY } from './query-keys'
+import { useEnableReminder } from './use-enable-reminder'
+import { useQueryClient } from '@tanstack/react-query'
+import { useRequiredContext } from './use-required-context'
+import { useServices } from './use-services'
+import { useSettings } from './use-settings'
+import { useSnackbar } from './use-snackbar'
+import { useTranslation } from 'react-i18next'
+import { useEffect, useEffectEvent } from 'react'
+
+/** Rebuilds the reminders at start and on each return to the foreground, and shows their failures. */
+export function useReminderSync(): void {
+    const { t } = useTranslation()
+    const { appLifecycle } = useServices()
+    const { reminderOn } = useSettings()
+    const { enableReminder } = useEnableReminder()
+    const reminders = useRequiredContext(RemindersContext)
+    const queryClient = useQueryClient()
+    const showSnackbar = useSnackbar()
+
+    const showFailure = useEffectEvent((failure: ReminderFailure) => {
+        if (failure === 'permissionLost') {
+            queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] })
+            showSnackbar({
+                text: t('settings.reminder.permissionLost'),
+                action: {
+                    label: t('settings.reminder.turnOn'),
+                    onPress: enableReminder,
+                },
+            })
+        } else if (reminderOn) {
+            showSnackbar({
+                text: t('settings.reminder.updateFailed'),
+                action: {
+                    label: t('common.retry'),
+                    onPress: reminders.rebuild,
+                },
+            })
+        }
+    })
+
+    useEffect(
+        () => reminders.subscribeToFailures(failure => showFailure(failure)),
+        [reminders],
+    )
+
+    useEffect(() => {
+        reminders.rebuild()
+        return appLifecycle.subscribe(isInForeground => {
+            if (isInForeground) {
+                reminders.rebuild()
+            }
+        })
+    }, [appLifecycle, reminders])
+}
