@@ -14,7 +14,7 @@ export function selectDailyResults(
     database: Database,
     trickId: string,
 ): Promise<PropDailyResult[]> {
-    // The grouping follows the index `sessions_by_trick`, so SQLite does not sort.
+    // The grouping follows the index `sessions_by_trick_and_date`, so SQLite does not sort.
     return database.query<PropDailyResult>(
         `SELECT local_date AS localDate, prop_id AS propId, ${AGGREGATE_COLUMNS}
          FROM sessions JOIN attempts ON session_id = sessions.id

@@ -29,7 +29,8 @@ export const CREATE_SCHEMA: string[] = [
         local_date TEXT NOT NULL
     ) STRICT, WITHOUT ROWID`,
     'CREATE INDEX sessions_by_date ON sessions (local_date)',
-    'CREATE INDEX sessions_by_trick ON sessions (trick_id, local_date, prop_id)',
+    'CREATE INDEX sessions_by_trick_and_date ON sessions (trick_id, local_date, prop_id)',
+    'CREATE INDEX sessions_by_trick_and_prop ON sessions (trick_id, prop_id, ended_at)',
 
     `CREATE TABLE attempts (
         id TEXT PRIMARY KEY,
