@@ -1,10 +1,14 @@
+import { useEffect } from 'react'
 import {
-    type FrameInfo,
+    Easing,
     type SharedValue,
-    useFrameCallback,
+    cancelAnimation,
     useSharedValue,
+    withTiming,
 } from 'react-native-reanimated'
-import { useCallback, useEffect } from 'react'
+
+/** One week. A run of this length needs no loop, which would have to match every prop's orbit. */
+const RUN_DURATION_MS = 7 * 24 * 60 * 60 * 1000
 
 interface BeatClockOptions {
     initialBeat: number
@@ -22,18 +26,20 @@ export function useBeatClock({
     isRunning,
 }: BeatClockOptions): SharedValue<number> {
     const beat = useSharedValue(initialBeat)
-    const advanceBeat = useCallback(
-        ({ timeSincePreviousFrame }: FrameInfo) => {
-            'worklet'
-            beat.set(beat.get() + (timeSincePreviousFrame ?? 0) / beatMs)
-        },
-        [beat, beatMs],
-    )
-    const frameCallback = useFrameCallback(advanceBeat, false)
 
     useEffect(() => {
-        frameCallback.setActive(isRunning)
-    }, [frameCallback, isRunning])
+        if (!isRunning) {
+            return undefined
+        }
+        const endBeat = beat.get() + RUN_DURATION_MS / beatMs
+        beat.set(
+            withTiming(endBeat, {
+                duration: RUN_DURATION_MS,
+                easing: Easing.linear,
+            }),
+        )
+        return () => cancelAnimation(beat)
+    }, [beat, beatMs, isRunning])
 
     return beat
 }

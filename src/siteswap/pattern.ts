@@ -3,6 +3,9 @@ export type Hand = 'left' | 'right'
 /** The direction of each hand from the body's midline. */
 export const HAND_SIGNS: Record<Hand, number> = { left: -1, right: 1 }
 
+/** A hand acts on every second beat. */
+export const HAND_CYCLE_BEATS = 2
+
 export interface Throw {
     hand: Hand
     /** The number of beats until the prop is thrown again; at least 1. */

@@ -24,9 +24,12 @@ const RESTING_ELBOW = { x: 27, y: 6, depth: -6 }
 /** From the shoulder to the elbow, and from the elbow to the palm. */
 const LIMB_LENGTH_CM = 29.5
 
+/** An elbow snaps as the arm locks straight, so a long reach stretches the arm instead. */
+const MIN_ELBOW_BEND_CM = 6
+
 /** How close to the midline the torso lets the elbow come. */
 const MIN_ELBOW_X_BESIDE_BODY = 21
-const MIN_ELBOW_X_IN_FRONT = 11
+const MIN_ELBOW_X_IN_FRONT = 8
 
 const PALM_DISTANCE_CM: Record<PropId, number> = {
     balls: 4.6,
@@ -70,7 +73,10 @@ function solveElbow(palm: Point, depth: number): Point {
         depth: rest.depth - projection * axis.depth,
     }
     const circleRadius = Math.sqrt(
-        Math.max(LIMB_LENGTH_CM ** 2 - squaredLength / 4, 0),
+        Math.max(
+            LIMB_LENGTH_CM ** 2 - squaredLength / 4,
+            MIN_ELBOW_BEND_CM ** 2,
+        ),
     )
     const scale = circleRadius / Math.hypot(bend.x, bend.y, bend.depth)
     const minX = interpolate(

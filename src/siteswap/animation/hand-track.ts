@@ -1,5 +1,6 @@
 import type { Point } from './geometry'
 import {
+    HAND_CYCLE_BEATS,
     HAND_SIGNS,
     type Hand,
     type HandBeat,
@@ -31,9 +32,6 @@ export interface MotionPlan {
     /** Centimetres per beat squared. */
     gravity: number
 }
-
-/** A hand acts on every second beat. */
-const HAND_CYCLE_BEATS = 2
 
 /** The hand moves with the prop up to these speeds, in centimetres per beat. Higher ones deepen the scoop. */
 const MAX_RELEASE_SPEED = 36
