@@ -1,6 +1,7 @@
 import type { AttemptResult } from './attempt'
 import type { PropId } from './prop'
 import type { Session } from './session'
+import type { Streaks } from '../utils/streaks'
 import type { Trick } from './trick'
 
 /** Selects the attempts of one trick. */
@@ -33,8 +34,6 @@ export interface PropDailyResult extends DailyResult {
     propId: PropId
 }
 
-export type SessionResult = Session & AttemptAggregate
-
 /** The figures of the attempts that match one filter. There is at least one such attempt. */
 export interface TrickResults {
     /** Null for the results of all props together. */
@@ -55,8 +54,17 @@ export interface TrickHistory {
     propResults: TrickResults[]
 }
 
-export interface TrainedTrick {
+export interface TrickSession extends Session {
     trick: Trick
-    recordCatches: number
-    lastPropId: PropId
 }
+
+export interface ProgressOverview {
+    /** Oldest first. */
+    practiceDates: string[]
+    streaks: Streaks
+    weekTrainingTimeMs: number
+    /** The latest session of each trained trick, hidden or not, newest first. */
+    latestSessions: TrickSession[]
+}
+
+export type DaySession = TrickSession & AttemptAggregate

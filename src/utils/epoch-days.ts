@@ -7,3 +7,7 @@ const DAY_MS = 24 * 60 * 60 * 1000
 export function convertToEpochDay(localDate: string): number {
     return Date.parse(localDate) / DAY_MS
 }
+
+export function convertFromEpochDay(epochDay: number): string {
+    return new Date(epochDay * DAY_MS).toISOString().split('T')[0]
+}

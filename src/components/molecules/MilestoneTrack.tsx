@@ -1,4 +1,5 @@
 import { AppText } from '../atoms/AppText'
+import { FixedSizeText } from '../atoms/FixedSizeText'
 import { OutlinedCard } from '../atoms/OutlinedCard'
 import type { ReactElement } from 'react'
 import type { TrickResults } from '../../models/statistics'
@@ -48,13 +49,12 @@ export function MilestoneTrack({
                 accessibilityLabel={`${title}, ${t('common.catchCount', { count: catches })}: ${status}`}
                 style={styles.milestone}>
                 <View style={[styles.badge, badgeColors]}>
-                    <AppText
+                    <FixedSizeText
                         preset="smallFigure"
                         color={reachedDate ? 'primary' : 'onSurfaceVariant'}
-                        allowFontScaling={false}
                         style={styles.catches}>
                         {catches}
-                    </AppText>
+                    </FixedSizeText>
                 </View>
                 <AppText preset="captionStrong" style={styles.smallText}>
                     {title}

@@ -3,20 +3,19 @@ import type { PropId } from '../../models/prop'
 import type { ReactElement } from 'react'
 import type { TrickHistory } from '../../models/statistics'
 import { useTranslation } from 'react-i18next'
-import type { StyleProp, ViewStyle } from 'react-native'
 
 interface PropFilterProps {
     history: TrickHistory
     /** Null selects all props. */
     value: PropId | null
     onChange: (propId: PropId | null) => void
-    style?: StyleProp<ViewStyle>
 }
 
 /** Renders nothing until the trick has been trained with more than one prop. */
 export function PropFilter({
     history: { overallResults, propResults },
-    ...chipGroupProps
+    value,
+    onChange,
 }: PropFilterProps): ReactElement | null {
     const { t } = useTranslation()
     if (propResults.length === 0) {
@@ -31,7 +30,8 @@ export function PropFilter({
                     ? t(`common.props.${propId}`)
                     : t('progress.allProps'),
             }))}
-            {...chipGroupProps}
+            value={value}
+            onChange={onChange}
         />
     )
 }

@@ -17,7 +17,6 @@ export const progress = {
         previousMonth: 'Previous month',
         nextMonth: 'Next month',
         chooseMonth: 'Choose a month',
-        dayFormat: 'dddd, D MMMM',
         practiceDayCount_one: '{{count}} training day',
         practiceDayCount_other: '{{count}} training days',
     },
@@ -37,7 +36,7 @@ export const progress = {
         average: 'Average',
         range: 'Period',
         openDay: 'Sessions of this day',
-        changeOrigin: 'from {{catches}}',
+        changeDetail: '{{firstCatches}} to {{lastCatches}}',
         summary:
             'Best of day chart. From {{firstCatches}} on {{firstDate}} to {{lastCatches}} on {{lastDate}}. Highest: {{highestCatches}}.',
         singleDaySummary:
@@ -45,9 +44,9 @@ export const progress = {
         empty: 'No attempts at this trick in this period.',
     },
     ranges: {
-        month: { chip: '1M', name: 'Last 30 days', change: 'In 30 days' },
-        year: { chip: '1Y', name: 'Last 12 months', change: 'In a year' },
-        all: { chip: 'All', name: 'All time', change: 'Overall' },
+        month: { name: 'Month', change: 'In 30 days' },
+        year: { name: 'Year', change: 'In a year' },
+        all: { name: 'All time', change: 'Overall' },
     },
     milestones: {
         title: 'Milestones',
@@ -85,6 +84,7 @@ export const progress = {
         emptyMessage:
             'Train this trick once and your record and chart will be ready to post.',
         emptyAction: 'Train this trick',
+        emptyRangeTitle: 'Choose a longer period',
         headings: {
             record: 'Personal record',
             newRecord: 'New personal record',
@@ -96,6 +96,7 @@ export const progress = {
         inDuration: 'in {{duration}}',
         firstDay: 'First day',
         best: 'Best',
-        practiceDays: 'Days trained',
+        practiceDays_one: 'Day trained',
+        practiceDays_other: 'Days trained',
     },
 }

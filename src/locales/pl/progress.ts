@@ -22,7 +22,6 @@ export const progress: PolishMessages<typeof english> = {
         previousMonth: 'Poprzedni miesiąc',
         nextMonth: 'Następny miesiąc',
         chooseMonth: 'Wybierz miesiąc',
-        dayFormat: 'dddd, D MMMM',
         practiceDayCount_one: '{{count}} dzień treningowy',
         practiceDayCount_few: '{{count}} dni treningowe',
         practiceDayCount_many: '{{count}} dni treningowych',
@@ -44,7 +43,7 @@ export const progress: PolishMessages<typeof english> = {
         average: 'Średnia',
         range: 'Okres',
         openDay: 'Sesje z tego dnia',
-        changeOrigin: 'z poziomu {{catches}}',
+        changeDetail: 'z {{firstCatches}} na {{lastCatches}}',
         summary:
             'Wykres najlepszych wyników dnia. Od {{firstCatches}} ({{firstDate}}) do {{lastCatches}} ({{lastDate}}). Najwięcej: {{highestCatches}}.',
         singleDaySummary:
@@ -52,9 +51,9 @@ export const progress: PolishMessages<typeof english> = {
         empty: 'W tym okresie nie ma prób tego triku.',
     },
     ranges: {
-        month: { chip: 'Miesiąc', name: 'Ostatni miesiąc', change: 'W 30 dni' },
-        year: { chip: 'Rok', name: 'Ostatni rok', change: 'W rok' },
-        all: { chip: 'Całość', name: 'Całość historii', change: 'Zmiana' },
+        month: { name: 'Miesiąc', change: 'W 30 dni' },
+        year: { name: 'Rok', change: 'W rok' },
+        all: { name: 'Całość', change: 'Zmiana' },
     },
     milestones: {
         title: 'Kamienie milowe',
@@ -95,6 +94,7 @@ export const progress: PolishMessages<typeof english> = {
         emptyMessage:
             'Wystarczy jeden trening tego triku, a rekord i wykres będą gotowe do pokazania.',
         emptyAction: 'Trenuj ten trik',
+        emptyRangeTitle: 'Wybierz dłuższy okres',
         headings: {
             record: 'Rekord osobisty',
             newRecord: 'Nowy rekord osobisty',
@@ -108,6 +108,9 @@ export const progress: PolishMessages<typeof english> = {
         inDuration: 'w {{duration}}',
         firstDay: 'Na początku',
         best: 'Najlepiej',
-        practiceDays: 'Dni treningu',
+        practiceDays_one: 'Dzień treningu',
+        practiceDays_few: 'Dni treningu',
+        practiceDays_many: 'Dni treningu',
+        practiceDays_other: 'Dnia treningu',
     },
 }

@@ -1,6 +1,71 @@
+import { AppButton } from '../../components/atoms/AppButton'
+import { MessageView } from '../../components/molecules/MessageView'
+import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
+import type { StackScreenProps } from '../../types/navigation'
+import { TrickRecordsCard } from '../../components/organisms/TrickRecordsCard'
+import { spacing } from '../../theme/metrics'
+import { useTranslation } from 'react-i18next'
+import { useTrickHistories } from '../../hooks/use-trick-histories'
+import { FlatList, StyleSheet } from 'react-native'
 
-export function RecordsScreen(): ReactElement {
-    return <ScreenLayout title="Records">{null}</ScreenLayout>
+/** Enough cards to fill a tall phone. */
+const INITIAL_CARD_COUNT = 6
+
+export function RecordsScreen({
+    navigation,
+}: StackScreenProps<'Records'>): ReactElement {
+    const { t } = useTranslation()
+    const historiesQuery = useTrickHistories()
+
+    function renderEmptyState(): ReactElement {
+        return (
+            <MessageView
+                icon="trophy-outline"
+                title={t('progress.records.emptyTitle')}
+                message={t('progress.records.emptyMessage')}>
+                <AppButton
+                    label={t('progress.empty.action')}
+                    onPress={() =>
+                        navigation.popTo('Main', { screen: 'Train' })
+                    }
+                />
+            </MessageView>
+        )
+    }
+
+    return (
+        <ScreenLayout
+            title={t('progress.records.title')}
+            onBack={navigation.goBack}
+            isScrollable={!historiesQuery.isSuccess}>
+            <QueryView query={historiesQuery}>
+                {histories => (
+                    <FlatList
+                        data={histories}
+                        keyExtractor={history => history.trick.id}
+                        initialNumToRender={INITIAL_CARD_COUNT}
+                        contentContainerStyle={styles.list}
+                        ListEmptyComponent={renderEmptyState()}
+                        renderItem={({ item: history }) => (
+                            <TrickRecordsCard
+                                history={history}
+                                onSharePress={() =>
+                                    navigation.navigate('ShareImage', {
+                                        trickId: history.trick.id,
+                                        card: 'record',
+                                    })
+                                }
+                            />
+                        )}
+                    />
+                )}
+            </QueryView>
+        </ScreenLayout>
+    )
 }
+
+const styles = StyleSheet.create({
+    list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+})

@@ -1,9 +1,9 @@
 import type { DataServices } from './data-services'
 import type { Database } from '../../types/database'
 import { PROP_IDS } from '../../models/prop'
-import { maxIndex } from 'd3-array'
 import { mergeDailyResults } from '../../utils/trick-results'
 import { selectDailyResults } from '../local/attempt-aggregates'
+import { selectLatestSessions } from '../local/practice-days'
 import { selectTrick } from '../local/tricks'
 import type {
     AttemptFilter,
@@ -11,6 +11,7 @@ import type {
     TrickHistory,
     TrickResults,
 } from '../../models/statistics'
+import { descending, maxIndex } from 'd3-array'
 import { selectBestAttemptOfDay, selectRecentAttempts } from '../local/records'
 
 const RECENT_ATTEMPT_COUNT = 10
@@ -78,4 +79,22 @@ export async function loadTrickHistory(
         ),
     ])
     return { trick, overallResults, propResults }
+}
+
+/** Returns the history of every trained trick, the most recent count record first. */
+export async function loadTrickHistories(
+    services: DataServices,
+): Promise<TrickHistory[]> {
+    const sessions = await selectLatestSessions(services.database)
+    const histories = await Promise.all(
+        sessions.map(session => loadTrickHistory(services, session.trickId)),
+    )
+    return histories
+        .filter(history => history !== null)
+        .sort((first, second) =>
+            descending(
+                first.overallResults.countRecord.localDate,
+                second.overallResults.countRecord.localDate,
+            ),
+        )
 }

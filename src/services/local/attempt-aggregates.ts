@@ -1,7 +1,10 @@
 import type { Database } from '../../types/database'
 import { SESSIONS_TABLE } from './sessions'
+import type { Session } from '../../models/session'
 import { buildSelect } from './table'
-import type { PropDailyResult, SessionResult } from '../../models/statistics'
+import type { AttemptAggregate, PropDailyResult } from '../../models/statistics'
+
+type SessionResult = Session & AttemptAggregate
 
 /** The index `attempts_by_session` covers these columns, so the table itself is not read. */
 const AGGREGATE_COLUMNS = `COUNT(*) AS attemptCount,
