@@ -6,6 +6,7 @@ module.exports = {
     // The first render of <App> in a worker transforms React Native when the cache is empty.
     testTimeout: 120_000,
     transform: {
+        '\\.mjs$': 'babel-jest',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
