@@ -1,6 +1,12 @@
 import type { Trick } from '../../models/trick'
 import type { Database, SqlStatement } from '../../types/database'
-import { type Row, type Table, buildInserts, buildSelect } from './table'
+import {
+    type Row,
+    type Table,
+    buildInserts,
+    buildSelect,
+    buildUpdate,
+} from './table'
 
 const TRICKS_TABLE: Table<keyof Trick> = {
     name: 'tricks',
@@ -47,6 +53,17 @@ export async function selectTrick(
     return row ? convertRow(row) : null
 }
 
+export async function selectTrickAttemptCount(
+    database: Database,
+    trickId: string,
+): Promise<number> {
+    const [{ attemptCount }] = await database.query<{ attemptCount: number }>(
+        'SELECT COUNT(*) AS attemptCount FROM attempts WHERE trick_id = ?',
+        [trickId],
+    )
+    return attemptCount
+}
+
 export function buildTrickUpserts(tricks: Trick[]): SqlStatement[] {
     const assignments = Object.values(TRICKS_TABLE.columns)
         .filter(column => column !== 'id')
@@ -58,10 +75,36 @@ export function buildTrickUpserts(tricks: Trick[]): SqlStatement[] {
     )
 }
 
+/** The statement leaves a built-in trick unchanged. */
+export function buildCustomTrickUpdate(
+    trickId: string,
+    changes: Partial<Trick>,
+): SqlStatement {
+    const { sql, parameters } = buildUpdate(TRICKS_TABLE, trickId, changes)
+    return { sql: `${sql} AND built_in = 0`, parameters }
+}
+
+/** Clears `selectedTrickId` if it refers to a hidden trick. */
+export function buildHiddenTrickDeselection(): SqlStatement {
+    return {
+        sql: `UPDATE settings SET selected_trick_id = NULL
+              WHERE selected_trick_id IN (SELECT id FROM tricks WHERE deleted = 1)`,
+    }
+}
+
 /** The foreign keys delete the trick's history and clear it from the settings. */
 export function buildTrickDelete(trickId: string): SqlStatement {
     return {
         sql: 'DELETE FROM tricks WHERE id = ? AND built_in = 0',
         parameters: [trickId],
+    }
+}
+
+/** The statement leaves a trick that has attempts unchanged. */
+export function buildUntrainedTrickDelete(trickId: string): SqlStatement {
+    const { sql, parameters } = buildTrickDelete(trickId)
+    return {
+        sql: `${sql} AND NOT EXISTS (SELECT 1 FROM attempts WHERE trick_id = tricks.id)`,
+        parameters,
     }
 }
