@@ -1,6 +1,108 @@
+import { AppButton } from '../../components/atoms/AppButton'
+import { AppText } from '../../components/atoms/AppText'
+import { ButtonRow } from '../../components/molecules/ButtonRow'
+import { CustomTrickActions } from './CustomTrickActions'
+import { NoticeBanner } from '../../components/molecules/NoticeBanner'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
+import { TrickDescription } from '../../components/molecules/TrickDescription'
+import type { TrickDetail } from '../../hooks/use-trick-detail'
+import { TrickLoader } from './TrickLoader'
+import { TrickMetadata } from '../../components/molecules/TrickMetadata'
+import { TrickStatistics } from '../../components/organisms/TrickStatistics'
+import { TrickViewer } from '../../components/organisms/TrickViewer'
+import { useNavigation } from '@react-navigation/native'
+import { useRestoreTrick } from '../../hooks/use-restore-trick'
+import { useTranslation } from 'react-i18next'
+import { useTrickName } from '../../hooks/use-trick-name'
+import { useUpdateSettings } from '../../hooks/use-update-settings'
+import type { StackNavigation, StackScreenProps } from '../../types/navigation'
 
-export function TrickDetailScreen(): ReactElement {
-    return <ScreenLayout title="TrickDetail">{null}</ScreenLayout>
+/** The header of a small phone truncates a longer name beside the Edit and Delete buttons. */
+const MAX_HEADER_NAME_LENGTH = 26
+
+function TrickDetailContent({
+    trick,
+    attemptCount,
+}: TrickDetail): ReactElement {
+    const { t } = useTranslation()
+    const navigation = useNavigation<StackNavigation>()
+    const getTrickName = useTrickName()
+    const settingsMutation = useUpdateSettings()
+    const restoreMutation = useRestoreTrick()
+    const name = getTrickName(trick)
+    const isNameInHeader =
+        trick.builtIn || name.length <= MAX_HEADER_NAME_LENGTH
+
+    function trainTrick(): void {
+        settingsMutation.mutate({ selectedTrickId: trick.id }, () =>
+            navigation.popTo('Main', { screen: 'Train' }),
+        )
+    }
+
+    function shareProgress(): void {
+        navigation.navigate('ShareImage', {
+            trickId: trick.id,
+            card: 'progress',
+        })
+    }
+
+    return (
+        <ScreenLayout
+            title={isNameInHeader ? name : t('tricks.detail.customTitle')}
+            onBack={navigation.goBack}
+            actions={
+                !trick.builtIn && (
+                    <CustomTrickActions
+                        trick={trick}
+                        attemptCount={attemptCount}
+                    />
+                )
+            }
+            footer={
+                <ButtonRow>
+                    <AppButton
+                        variant="outlined"
+                        label={t('tricks.detail.share')}
+                        isDisabled={attemptCount === 0}
+                        onPress={shareProgress}
+                    />
+                    {!trick.deleted && (
+                        <AppButton
+                            label={t('tricks.detail.train')}
+                            onPress={trainTrick}
+                        />
+                    )}
+                </ButtonRow>
+            }>
+            {!isNameInHeader && (
+                <AppText role="heading" preset="title">
+                    {name}
+                </AppText>
+            )}
+            {trick.deleted && (
+                <NoticeBanner
+                    message={t('tricks.detail.hidden')}
+                    action={{
+                        label: t('tricks.detail.restore'),
+                        onPress: () => restoreMutation.mutate(trick.id),
+                    }}
+                />
+            )}
+            <TrickViewer trick={trick} />
+            <TrickMetadata trick={trick} siteswapLineCount={0} />
+            <TrickDescription trick={trick} />
+            <TrickStatistics trick={trick} />
+        </ScreenLayout>
+    )
+}
+
+export function TrickDetailScreen({
+    route,
+}: StackScreenProps<'TrickDetail'>): ReactElement {
+    return (
+        <TrickLoader trickId={route.params.trickId}>
+            {detail => <TrickDetailContent {...detail} />}
+        </TrickLoader>
+    )
 }
