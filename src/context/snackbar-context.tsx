@@ -40,7 +40,12 @@ export function SnackbarProvider({
                 <Snackbar
                     key={message.text}
                     visible
-                    action={message.action}
+                    action={
+                        message.action && {
+                            ...message.action,
+                            accessibilityLabel: message.action.label,
+                        }
+                    }
                     duration={message.action ? Infinity : MESSAGE_DURATION_MS}
                     iconAccessibilityLabel={t('common.close')}
                     onIconPress={() => setMessage(null)}
