@@ -2,13 +2,16 @@ import { App } from '../src/App'
 import type { AppServices } from '../src/types/app-services'
 import { ConditionControls } from './panel/ConditionControls'
 import { DataControls } from './panel/DataControls'
+import type { PreviewAudioSource } from './stand-ins/preview-audio-source'
+import { SoundControls } from './panel/SoundControls'
 import { type ReactElement, useState } from 'react'
 
 interface PreviewProps {
     services: AppServices
+    audioSource: PreviewAudioSource
 }
 
-export function Preview({ services }: PreviewProps): ReactElement {
+export function Preview({ services, audioSource }: PreviewProps): ReactElement {
     const [launchCount, setLaunchCount] = useState(1)
 
     return (
@@ -17,6 +20,7 @@ export function Preview({ services }: PreviewProps): ReactElement {
                 <App key={launchCount} services={services} />
             </main>
             <aside id="panel">
+                <SoundControls audioSource={audioSource} />
                 <DataControls
                     services={services}
                     onRestart={() => setLaunchCount(count => count + 1)}

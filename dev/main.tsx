@@ -1,11 +1,12 @@
 import './preview.css'
 import { Preview } from './Preview'
 import { createBrowserServices } from './stand-ins/browser-services'
+import { createPreviewAudioSource } from './stand-ins/preview-audio-source'
 import { createRoot } from 'react-dom/client'
-import { createScriptedAudioSource } from './stand-ins/scripted-audio-source'
 
-const services = await createBrowserServices(createScriptedAudioSource())
+const audioSource = createPreviewAudioSource()
+const services = await createBrowserServices(audioSource)
 
 createRoot(document.getElementById('root') as HTMLElement).render(
-    <Preview services={services} />,
+    <Preview services={services} audioSource={audioSource} />,
 )

@@ -5,6 +5,7 @@ import {
 } from '../stand-ins/simulated-conditions'
 
 const CONDITION_LABELS: [ConditionName, string][] = [
+    ['isMicrophoneReal', 'Real microphone'],
     ['isPermissionRefused', 'Refuse permissions'],
     ['isMailAppMissing', 'No mail app'],
     ['isWriteFailing', 'Fail writes'],

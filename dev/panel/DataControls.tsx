@@ -1,8 +1,11 @@
 import type { AppServices } from '../../src/types/app-services'
+import { PROP_IDS } from '../../src/models/prop'
 import type { ReactElement } from 'react'
 import { SCHEMA_VERSION } from '../../src/services/local/migrations/apply-migrations'
+import { createGeneratedCalibration } from '../audio/generated-calibration'
 import { deleteBrowserDatabase } from '../stand-ins/browser-database'
 import { getLocalDate } from '../../src/utils/local-dates'
+import { saveCalibration } from '../../src/services/data/props'
 import { generateSampleHistory, insertHistory } from '../sample-history'
 import { loadSettings, updateSettings } from '../../src/services/data/settings'
 
@@ -24,6 +27,14 @@ async function replaceHistory(
     )
 }
 
+/** The panel plays the sound of balls, whichever prop is selected. */
+async function calibrateProps(services: AppServices): Promise<void> {
+    const calibration = createGeneratedCalibration('balls')
+    for (const propId of PROP_IDS) {
+        await saveCalibration(services, { propId, calibration })
+    }
+}
+
 async function switchTheme(services: AppServices): Promise<void> {
     const { theme } = await loadSettings(services)
     await updateSettings(services, {
@@ -41,6 +52,9 @@ const ACTIONS: Record<string, (services: AppServices) => Promise<void>> = {
     'Load 3 months of history': services => replaceHistory(services, 1100, 90),
     'Load 3 years of history': services =>
         replaceHistory(services, 15_000, 1095),
+    'Calibrate all props': calibrateProps,
+    'Deselect trick': services =>
+        updateSettings(services, { selectedTrickId: null }),
     'Switch theme': switchTheme,
     'Mark database as newer': ({ database }) =>
         database.executeBatch([

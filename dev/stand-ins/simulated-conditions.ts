@@ -1,5 +1,6 @@
 /** Conditions of a phone that the panel switches and the stand-ins obey. */
 export const simulatedConditions = {
+    isMicrophoneReal: false,
     isPermissionRefused: false,
     isReadFailing: false,
     isReadStalled: false,
