@@ -1,12 +1,22 @@
 import { App } from '../../src/App'
+import { BackHandler } from 'react-native'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 /** Covers the longest chain of dependent queries: database, settings, screen, section. */
 const FLUSH_ITERATION_COUNT = 5
 const FLUSH_INTERVAL_MS = 20
 
+const backButtonHandlers = new Set()
+
 beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ['nextTick'] })
+    // The preset loads the iOS BackHandler, which discards its handlers.
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation(
+        (_, handler) => {
+            backButtonHandlers.add(handler)
+            return { remove: () => backButtonHandlers.delete(handler) }
+        },
+    )
 })
 
 /** Completes pending queries, writes and navigation. */
@@ -31,6 +41,23 @@ export async function renderApp(services) {
 export async function pressControl(label) {
     fireEvent.press(screen.getAllByLabelText(label).at(-1))
     await flushUpdates()
+}
+
+/** Presses twice before the first press has had any asynchronous effect. */
+export async function doublePressControl(label) {
+    const control = screen.getAllByLabelText(label).at(-1)
+    fireEvent.press(control)
+    fireEvent.press(control)
+    await flushUpdates()
+}
+
+/** As on Android, the latest handler runs first and the first that returns true consumes the event. */
+export function pressAndroidBackButton() {
+    return runEvent(() =>
+        Array.from(backButtonHandlers)
+            .reverse()
+            .some(handler => handler()),
+    )
 }
 
 export async function enterText(label, text) {
