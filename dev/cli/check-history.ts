@@ -17,11 +17,11 @@ async function checkHistory(path: string): Promise<void> {
     } else if (file) {
         const database = createSqlJsDatabase(await initSqlJs())
         await prepareDatabase(database)
-        const counts = await importHistory(
+        const { addedCounts } = await importHistory(
             { database },
             { history: file.history, mode: 'replace' },
         )
-        console.log(JSON.stringify(counts))
+        console.log(JSON.stringify(addedCounts))
     }
 }
 

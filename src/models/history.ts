@@ -19,10 +19,30 @@ export interface HistoryCounts {
 
 export type ImportMode = 'merge' | 'replace'
 
-export function countRecords(history: Omit<History, 'props'>): HistoryCounts {
+export interface ImportResult {
+    addedCounts: HistoryCounts
+    skippedCounts: HistoryCounts
+}
+
+export function countRecords(history: History): HistoryCounts {
     return {
         sessionCount: history.sessions.length,
         attemptCount: history.attempts.length,
         customTrickCount: history.customTricks.length,
     }
+}
+
+export function subtractCounts(
+    first: HistoryCounts,
+    second: HistoryCounts,
+): HistoryCounts {
+    return {
+        sessionCount: first.sessionCount - second.sessionCount,
+        attemptCount: first.attemptCount - second.attemptCount,
+        customTrickCount: first.customTrickCount - second.customTrickCount,
+    }
+}
+
+export function hasRecords(counts: HistoryCounts): boolean {
+    return Object.values(counts).some(count => count > 0)
 }

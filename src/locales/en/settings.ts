@@ -45,6 +45,7 @@ export const settings = {
             'Every session, attempt, custom trick and calibration will be deleted from this phone. Your language, theme and reminder stay. This cannot be undone, so export first to keep a copy.',
         deleteConfirm: 'Delete all',
         deleted: 'All data has been deleted.',
+        deleteFailed: 'That did not work, and nothing has been deleted.',
     },
     about: {
         section: 'About',

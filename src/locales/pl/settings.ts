@@ -49,6 +49,7 @@ export const settings: PolishMessages<typeof english> = {
             'Wszystkie sesje, próby, własne triki i kalibracje zostaną usunięte z tego telefonu. Język, motyw i przypomnienie pozostaną. Tego nie można cofnąć, więc jeśli chcesz zachować kopię, najpierw wyeksportuj historię.',
         deleteConfirm: 'Usuń wszystko',
         deleted: 'Wszystkie dane zostały usunięte.',
+        deleteFailed: 'Nie udało się. Żadne dane nie zostały usunięte.',
     },
     about: {
         section: 'O aplikacji',

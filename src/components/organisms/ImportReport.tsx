@@ -1,0 +1,48 @@
+import { AppIcon } from '../atoms/AppIcon'
+import { MessageView } from '../molecules/MessageView'
+import type { ReactElement } from 'react'
+import { RowContent } from '../molecules/RowContent'
+import { RowSection } from '../molecules/RowSection'
+import { translateHistoryCounts } from '../../locales/transfer-messages'
+import { useTranslation } from 'react-i18next'
+import { type ImportResult, hasRecords } from '../../models/history'
+
+export function ImportReport({
+    addedCounts,
+    skippedCounts,
+}: ImportResult): ReactElement {
+    const { t } = useTranslation()
+    const outcome =
+        !hasRecords(addedCounts) && hasRecords(skippedCounts)
+            ? 'nothingNew'
+            : 'done'
+
+    return (
+        <>
+            <MessageView
+                icon="check"
+                title={t(`transfer.import.${outcome}Title`)}
+                message={t(`transfer.import.${outcome}Message`)}
+            />
+            <RowSection title={t('transfer.import.result')}>
+                <RowContent
+                    icon={
+                        <AppIcon name="plus-circle-outline" color="success" />
+                    }
+                    label={t('transfer.import.added')}
+                    hint={translateHistoryCounts(t, addedCounts)}
+                />
+                <RowContent
+                    icon={
+                        <AppIcon
+                            name="minus-circle-outline"
+                            color="onSurfaceVariant"
+                        />
+                    }
+                    label={t('transfer.import.skipped')}
+                    hint={translateHistoryCounts(t, skippedCounts)}
+                />
+            </RowSection>
+        </>
+    )
+}
