@@ -8,6 +8,8 @@ const LIBRARY_WARNING_PATTERN =
 function createPreviewDriver(page, language) {
     const phone = page.locator('#phone')
     const panel = page.locator('#panel')
+    // Inactive tabs stay in the page, behind the active one.
+    const activeElements = page.locator(':visible:not([aria-hidden="true"] *)')
 
     /** Clicks a button or checkbox of the panel without scrolling the app out of view. */
     async function clickPanelControl(label) {
@@ -20,7 +22,7 @@ function createPreviewDriver(page, language) {
     function getControl(label) {
         return phone
             .getByLabel(label, { exact: true })
-            .filter({ visible: true })
+            .and(activeElements)
             .last()
     }
 
@@ -31,10 +33,7 @@ function createPreviewDriver(page, language) {
         getControl,
         pressControl: label => getControl(label).click(),
         getText: text =>
-            phone
-                .getByText(text, { exact: true })
-                .filter({ visible: true })
-                .last(),
+            phone.getByText(text, { exact: true }).and(activeElements).last(),
         /** Runs an action of the panel's Data group and waits until the app has restarted. */
         async runDataAction(label) {
             const launchCount = Number(
