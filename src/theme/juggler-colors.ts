@@ -9,7 +9,7 @@ const DARK_COLORS = {
     shirtTrim: '#5A7187',
     trousers: '#4A4A4A',
     propOutline: '#1A1A1A',
-    propAccent: '#FFFFFF',
+    propAccent: 'rgba(255, 255, 255, 0.7)',
 }
 
 export type JugglerColors = typeof DARK_COLORS
@@ -23,7 +23,7 @@ const LIGHT_COLORS: JugglerColors = {
     shirtTrim: '#98BFDB',
     trousers: '#9C9A94',
     propOutline: '#33312C',
-    propAccent: '#FFFFFF',
+    propAccent: 'rgba(255, 255, 255, 0.7)',
 }
 
 /** The figure is muted, so that the props stand out in front of it. */

@@ -46,12 +46,7 @@ export function AnimatedProp({
                 strokeOpacity={0.5}
                 strokeWidth={0.4}
             />
-            <AnimatedShape
-                paths={paths}
-                name="accent"
-                fill={propAccent}
-                fillOpacity={0.7}
-            />
+            <AnimatedShape paths={paths} name="accent" fill={propAccent} />
         </G>
     )
 }

@@ -9,6 +9,7 @@ import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg'
 import {
     MAX_ARC_HEIGHT,
     NODE_RADIUS,
+    RAIL_LENGTH,
     RAIL_OFFSET,
     drawDiagram,
 } from '../../siteswap/drawing/draw-diagram'
@@ -16,6 +17,7 @@ import { type ReactElement, useId, useMemo } from 'react'
 
 const HALF_HEIGHT = RAIL_OFFSET + MAX_ARC_HEIGHT + NODE_RADIUS
 const HAND_COLUMN_WIDTH = 32
+const VIEW_BOX = `${-HAND_COLUMN_WIDTH} ${-HALF_HEIGHT} ${RAIL_LENGTH + HAND_COLUMN_WIDTH} ${2 * HALF_HEIGHT}`
 
 /** The back of a right hand, centred on the origin, to be stroked with round caps. */
 const HAND_ICON =
@@ -41,18 +43,18 @@ export function SiteswapDiagram({
     if (!drawing) {
         return null
     }
-    const { width, nodes, propPaths } = drawing
+    const { nodes, propPaths } = drawing
     const { onSurfaceVariant, outlineVariant } = theme.colors
     const propColors = getPropColors(theme)
     return (
         <PatternCanvas
-            viewBox={`${-HAND_COLUMN_WIDTH} ${-HALF_HEIGHT} ${width + HAND_COLUMN_WIDTH} ${2 * HALF_HEIGHT}`}
+            viewBox={VIEW_BOX}
             accessibilityLabel={accessibilityLabel}>
             <Defs>
                 <ClipPath id={clipPathId}>
                     <Rect
                         y={-HALF_HEIGHT}
-                        width={width}
+                        width={RAIL_LENGTH}
                         height={2 * HALF_HEIGHT}
                     />
                 </ClipPath>
@@ -60,7 +62,7 @@ export function SiteswapDiagram({
             {Object.entries(HAND_SIGNS).map(([hand, sign]) => (
                 <G key={hand} transform={`translate(0 ${-sign * RAIL_OFFSET})`}>
                     <Path
-                        d={`M0 0H${width}`}
+                        d={`M0 0H${RAIL_LENGTH}`}
                         stroke={outlineVariant}
                         strokeWidth={2}
                     />

@@ -13,6 +13,7 @@ function getSlot({ multiplexIndex, multiplexCount }: OrbitThrow): number {
     return (multiplexIndex - range / 2) * Math.min(1, MAX_SLOT_RANGE / range)
 }
 
+/** Full turns in flight: 1 for a 3, 2 for a 4 or 5, and so on. A backcross takes one more. */
 function getSpinCount({ style }: MotionPlan, value: number): number {
     if (value < 3) {
         return 0

@@ -20,7 +20,6 @@ export interface DiagramNode extends Point {
 
 /** A ladder diagram: time runs to the right from x = 0, along one rail for each hand. */
 export interface DiagramDrawing {
-    width: number
     nodes: DiagramNode[]
     /** Path data of each prop's throws. It extends beyond both ends of the rails. */
     propPaths: string[]
@@ -28,23 +27,23 @@ export interface DiagramDrawing {
 
 /** The right hand's rail lies this far above the centre line, and the left hand's as far below. */
 export const RAIL_OFFSET = 42
+export const RAIL_LENGTH = 300
 export const MAX_ARC_HEIGHT = 54
 export const NODE_RADIUS = 11
 
-const BEAT_WIDTH = 28
 const ARC_HEIGHT_PER_BEAT = 7.5
 
-/** More beats than the maximum would make the labels too small to read on a phone. */
+/** More beats than the maximum would make the nodes overlap. */
 const MIN_BEAT_COUNT = 10
-const MAX_BEAT_COUNT = 16
+const MAX_BEAT_COUNT = 24
 
-function getRailPoint({ beat, hand }: HandBeat): Point {
-    return { x: (beat + 1) * BEAT_WIDTH, y: HAND_SIGNS[hand] * RAIL_OFFSET }
+function getRailPoint({ beat, hand }: HandBeat, beatWidth: number): Point {
+    return { x: (beat + 1) * beatWidth, y: HAND_SIGNS[hand] * RAIL_OFFSET }
 }
 
 /** The throws of a multiplex are stacked outward from the rail. */
-function getThrowPoint(entry: OrbitThrow): Point {
-    const { x, y } = getRailPoint(entry)
+function getThrowPoint(entry: OrbitThrow, beatWidth: number): Point {
+    const { x, y } = getRailPoint(entry, beatWidth)
     const spacing = Math.min(
         2 * NODE_RADIUS,
         MAX_ARC_HEIGHT / (entry.multiplexCount - 1),
@@ -53,9 +52,16 @@ function getThrowPoint(entry: OrbitThrow): Point {
 }
 
 /** A crossing throw and a held 2 are straight. A throw to the same hand is an arc outside its rail. */
-function drawThrow(entry: OrbitThrow, nextEntry: OrbitThrow): string {
-    const start = getThrowPoint(entry)
-    const end = getThrowPoint({ ...nextEntry, beat: entry.beat + entry.value })
+function drawThrow(
+    entry: OrbitThrow,
+    nextEntry: OrbitThrow,
+    beatWidth: number,
+): string {
+    const start = getThrowPoint(entry, beatWidth)
+    const end = getThrowPoint(
+        { ...nextEntry, beat: entry.beat + entry.value },
+        beatWidth,
+    )
     if (entry.hand !== entry.targetHand || isHeldThrow(entry)) {
         return `M${formatPoint(start)}L${formatPoint(end)}`
     }
@@ -100,6 +106,9 @@ export function drawDiagram(pattern: Pattern): DiagramDrawing {
         MIN_BEAT_COUNT,
         MAX_BEAT_COUNT,
     )
+    // The last beat of a synchronous pattern has no throws, so it serves as the margin.
+    const beatWidth =
+        RAIL_LENGTH / (pattern.isSynchronous ? beatCount : beatCount + 1)
     const orbits = traceOrbits(pattern)
     const throwNodes = orbits.flatMap(({ throws, durationBeats }, propIndex) =>
         throws
@@ -107,7 +116,7 @@ export function drawDiagram(pattern: Pattern): DiagramDrawing {
                 listRepetitions(entry, durationBeats, 0, beatCount),
             )
             .map(entry => ({
-                ...getThrowPoint(entry),
+                ...getThrowPoint(entry, beatWidth),
                 label: formatLabel(pattern, entry),
                 propIndex,
             })),
@@ -118,7 +127,7 @@ export function drawDiagram(pattern: Pattern): DiagramDrawing {
             listRepetitions(handBeat, pattern.period, 0, beatCount),
         )
         .map(handBeat => ({
-            ...getRailPoint(handBeat),
+            ...getRailPoint(handBeat, beatWidth),
             label: '0',
             propIndex: null,
         }))
@@ -131,15 +140,16 @@ export function drawDiagram(pattern: Pattern): DiagramDrawing {
                     -entry.value,
                     beatCount,
                 ).map(repetition =>
-                    drawThrow(repetition, throws[(index + 1) % throws.length]),
+                    drawThrow(
+                        repetition,
+                        throws[(index + 1) % throws.length],
+                        beatWidth,
+                    ),
                 ),
             )
             .join(''),
     )
-    // The last beat of a synchronous pattern has no throws.
-    const columnCount = pattern.isSynchronous ? beatCount : beatCount + 1
     return {
-        width: columnCount * BEAT_WIDTH,
         nodes: [...throwNodes, ...emptyNodes].sort((a, b) => a.x - b.x),
         propPaths,
     }
