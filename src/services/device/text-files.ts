@@ -1,9 +1,12 @@
-import { fromByteArray } from 'base64-js'
+/**
+ * Hermes has no TextDecoder, and the `utf8` encoding of react-native-fs is slow JavaScript. The
+ * engine's URI and base64 functions do both conversions natively.
+ */
 import { appendFile, read, writeFile } from 'react-native-fs'
 
 // Hermes has these globals, but React Native's types do not declare them.
 declare const atob: (base64: string) => string
-declare const TextEncoder: new () => { encode(text: string): Uint8Array }
+declare const btoa: (bytes: string) => string
 
 /** A larger chunk blocks the JavaScript thread for longer; a smaller one adds native calls. */
 const READ_CHUNK_SIZE_BYTES = 256 * 1024
@@ -14,12 +17,14 @@ const MAX_INCOMPLETE_SEQUENCE_BYTES = 3
 
 const BYTE_ORDER_MARK = /^\uFEFF/
 
-/**
- * `bytes` holds one byte per character. Hermes has no TextDecoder, and decodeURIComponent is its
- * only native UTF-8 decoder. The `utf8` encoding of react-native-fs is far slower JavaScript.
- */
+/** `bytes` holds one byte per character. */
 function decodeUtf8(bytes: string): string {
     return decodeURIComponent(escape(bytes))
+}
+
+/** Returns one byte per character. */
+function encodeUtf8(text: string): string {
+    return unescape(encodeURIComponent(text))
 }
 
 /** Reads a UTF-8 file of `sizeBytes` in chunks. Rejects with a URIError on invalid UTF-8. */
@@ -45,15 +50,16 @@ export async function readTextFile(
     return textChunks.join('')
 }
 
-/** Replaces the file at `path` with `chunks` as UTF-8. Other JavaScript runs between two chunks. */
+/**
+ * Replaces the file at `path` with `chunks` as UTF-8; other JavaScript runs between two chunks.
+ * Rejects with a URIError if a chunk ends inside a surrogate pair.
+ */
 export async function writeTextFile(
     path: string,
     chunks: string[],
 ): Promise<void> {
-    const encoder = new TextEncoder()
-
     await writeFile(path, '', 'base64')
     for (const chunk of chunks) {
-        await appendFile(path, fromByteArray(encoder.encode(chunk)), 'base64')
+        await appendFile(path, btoa(encodeUtf8(chunk)), 'base64')
     }
 }

@@ -83,6 +83,12 @@ describe('writeTextFile', () => {
         expect(readFileSync(FILE_PATH, 'utf8')).toBe('Żonglerka 🤹')
     })
 
+    it('rejects chunks that split a character', async () => {
+        await expect(writeTextFile(FILE_PATH, '🤹'.split(''))).rejects.toThrow(
+            URIError,
+        )
+    })
+
     it('replaces an existing file', async () => {
         writeFileSync(FILE_PATH, 'previous export')
 
