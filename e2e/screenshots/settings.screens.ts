@@ -16,6 +16,14 @@ function waitForMessage(preview, messageKey) {
     return preview.getText(preview.t(messageKey)).waitFor()
 }
 
+function scrollToMessage(preview, messageKey) {
+    return preview.getText(preview.t(messageKey)).evaluate(element => {
+        element.scrollIntoView()
+        // scrollIntoView scrolls the page around the app too.
+        window.scrollTo(0, 0)
+    })
+}
+
 async function openFileChooser(page, preview, messageKey) {
     const fileChooser = page.waitForEvent('filechooser')
     await pressControls(preview, messageKey)
@@ -50,7 +58,7 @@ test('settings and their dialogs', async ({
         'common.done',
         'settings.reminder.toggle',
     )
-    await page.mouse.wheel(0, -2000)
+    await scrollToMessage(preview, 'settings.reminder.section')
     await saveScreenshot('settings')
 
     await pressControls(preview, 'settings.reminder.time')
@@ -63,13 +71,10 @@ test('settings and their dialogs', async ({
     await saveScreenshot('settings-theme')
 
     await pressControls(preview, 'common.cancel')
-    await preview
-        .getText(preview.t('settings.counting.sensitivity'))
-        .evaluate(element => element.scrollIntoView())
+    await scrollToMessage(preview, 'settings.counting.section')
     await saveScreenshot('settings-middle')
 
-    await pressControls(preview, 'settings.about.rate')
-    await page.mouse.wheel(0, 2000)
+    await scrollToMessage(preview, 'settings.about.historyPrivacy')
     await saveScreenshot('settings-end')
 
     await pressControls(preview, 'settings.data.deleteAll')

@@ -28,7 +28,7 @@ export function useEnableReminder(): EnableReminder {
                 showSnackbar({
                     text: t('settings.reminder.permissionRefused'),
                     action: {
-                        label: t('common.openSettings'),
+                        label: t('settings.reminder.openSettings'),
                         onPress: () => permissions.openSettings(),
                     },
                 })

@@ -1,6 +1,7 @@
 import type { HistoryCounts } from '../models/history'
 import { MAX_FILE_SIZE_MB } from '../models/export-file'
 import type { TFunction } from 'i18next'
+import { preventLineBreaks } from '../utils/prevent-line-breaks'
 import type {
     ImportRejection,
     RecordLocation,
@@ -17,7 +18,9 @@ export function translateHistoryCounts(
         t('transfer.sessionCount', { count: counts.sessionCount }),
         t('common.attemptCount', { count: counts.attemptCount }),
         t('transfer.customTrickCount', { count: counts.customTrickCount }),
-    ].join(', ')
+    ]
+        .map(preventLineBreaks)
+        .join(', ')
 }
 
 /** Formats a JSON value of any size in a few characters. */

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { RowContent } from '../molecules/RowContent'
 import { StyleSheet } from 'react-native'
 import { formatShortDate } from '../../utils/format-date'
+import { preventLineBreaks } from '../../utils/prevent-line-breaks'
 import { useLanguage } from '../../hooks/use-language'
 import { useStartListening } from '../../hooks/use-start-listening'
 import { useToday } from '../../hooks/use-today'
@@ -32,7 +33,9 @@ export function CalibrationRow({ prop }: CalibrationRowProps): ReactElement {
                 : t('common.notCalibrated')
         }
         return t('settings.counting.calibratedOn', {
-            date: formatShortDate(prop.calibratedAt, today, language),
+            date: preventLineBreaks(
+                formatShortDate(prop.calibratedAt, today, language),
+            ),
         })
     }
 

@@ -71,9 +71,8 @@ export function CountingSettings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    // Aligns the chips with the row's text, which follows the icon and a gap.
     sensitivityChips: {
-        marginLeft: spacing.xl + spacing.md,
+        justifyContent: 'flex-end',
         marginTop: -spacing.sm,
         marginBottom: spacing.sm,
     },

@@ -1,5 +1,6 @@
 import { ActionRow } from '../molecules/ActionRow'
 import { ConfirmDialog } from '../molecules/ConfirmDialog'
+import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { ExportDialog } from './ExportDialog'
 import { RowSection } from '../molecules/RowSection'
 import { useDeleteAllData } from '../../hooks/use-delete-all-data'
@@ -58,6 +59,7 @@ export function DataSettings({ onImport }: DataSettingsProps): ReactElement {
                     onCancel={closeDialog}
                 />
             )}
+            {openDialog === 'delete' && <DoubleTapBlocker />}
         </>
     )
 }

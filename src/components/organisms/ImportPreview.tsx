@@ -2,6 +2,7 @@ import type { AcceptedFile } from '../../models/import-file'
 import { ActionRow } from '../molecules/ActionRow'
 import { AppText } from '../atoms/AppText'
 import { ConfirmDialog } from '../molecules/ConfirmDialog'
+import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { FileSummary } from '../molecules/FileSummary'
 import { OutlinedCard } from '../atoms/OutlinedCard'
 import { RowSection } from '../molecules/RowSection'
@@ -15,6 +16,7 @@ import {
     type HistoryCounts,
     type ImportMode,
     countRecords,
+    hasRecords,
 } from '../../models/history'
 import { type ReactElement, useState } from 'react'
 
@@ -33,7 +35,11 @@ export function ImportPreview({
     const { t } = useTranslation()
     const language = useLanguage()
     const [isConfirming, setIsConfirming] = useState(false)
-    const storedCountsText = translateHistoryCounts(t, storedCounts)
+    const storedHistoryText = hasRecords(storedCounts)
+        ? t('transfer.import.onThisPhone', {
+              storedCounts: translateHistoryCounts(t, storedCounts),
+          })
+        : t('transfer.import.noHistory')
 
     function confirmReplace(): void {
         setIsConfirming(false)
@@ -73,21 +79,18 @@ export function ImportPreview({
                 />
             </RowSection>
             <AppText preset="caption" color="onSurfaceVariant">
-                {t('transfer.import.onThisPhone', {
-                    storedCounts: storedCountsText,
-                })}
+                {storedHistoryText}
             </AppText>
             {isConfirming && (
                 <ConfirmDialog
                     title={t('transfer.import.replaceTitle')}
-                    message={t('transfer.import.replaceMessage', {
-                        storedCounts: storedCountsText,
-                    })}
+                    message={`${t('transfer.import.replaceMessage')}\n\n${storedHistoryText}`}
                     confirmLabel={t('transfer.import.replaceConfirm')}
                     onConfirm={confirmReplace}
                     onCancel={() => setIsConfirming(false)}
                 />
             )}
+            {isConfirming && <DoubleTapBlocker />}
         </>
     )
 }

@@ -5,7 +5,11 @@ import { RowContent } from '../molecules/RowContent'
 import { RowSection } from '../molecules/RowSection'
 import { translateHistoryCounts } from '../../locales/transfer-messages'
 import { useTranslation } from 'react-i18next'
-import { type ImportResult, hasRecords } from '../../models/history'
+import {
+    type HistoryCounts,
+    type ImportResult,
+    hasRecords,
+} from '../../models/history'
 
 export function ImportReport({
     addedCounts,
@@ -16,6 +20,12 @@ export function ImportReport({
         !hasRecords(addedCounts) && hasRecords(skippedCounts)
             ? 'nothingNew'
             : 'done'
+
+    function formatCounts(counts: HistoryCounts): string {
+        return hasRecords(counts)
+            ? translateHistoryCounts(t, counts)
+            : t('transfer.import.none')
+    }
 
     return (
         <>
@@ -30,7 +40,7 @@ export function ImportReport({
                         <AppIcon name="plus-circle-outline" color="success" />
                     }
                     label={t('transfer.import.added')}
-                    hint={translateHistoryCounts(t, addedCounts)}
+                    hint={formatCounts(addedCounts)}
                 />
                 <RowContent
                     icon={
@@ -40,7 +50,7 @@ export function ImportReport({
                         />
                     }
                     label={t('transfer.import.skipped')}
-                    hint={translateHistoryCounts(t, skippedCounts)}
+                    hint={formatCounts(skippedCounts)}
                 />
             </RowSection>
         </>

@@ -7,8 +7,8 @@ export const settings = {
         timeTitle: 'Reminder time',
         notificationTitle: 'Time to juggle',
         notificationBody: 'No training yet today. A few minutes are enough.',
-        permissionRefused:
-            'The reminder needs notifications. Allow them for Dropless in your phone’s settings.',
+        permissionRefused: 'The reminder needs notifications to be allowed.',
+        openSettings: 'Open settings',
         permissionLost:
             'The daily reminder was turned off because notifications are not allowed.',
         turnOn: 'Turn on',

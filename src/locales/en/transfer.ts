@@ -23,6 +23,7 @@ export const transfer = {
         stillImporting: 'Wait a moment: the import is still running.',
         exportedOn: 'Exported {{date}}',
         onThisPhone: 'On this phone now: {{storedCounts}}.',
+        noHistory: 'This phone has no history yet.',
         chooseMode: 'Merge or replace?',
         merge: 'Merge',
         mergeHint: 'Keeps what is on this phone and adds what is new.',
@@ -31,7 +32,7 @@ export const transfer = {
             'Deletes the history on this phone and keeps only the file’s.',
         replaceTitle: 'Replace your history?',
         replaceMessage:
-            'This deletes what is on this phone now ({{storedCounts}}) and cannot be undone.',
+            'The file’s history and calibrations will take the place of those on this phone. This cannot be undone.',
         replaceConfirm: 'Replace history',
         writeFailed:
             'The import failed, and nothing has been changed. Check that your phone has free space.',
@@ -41,8 +42,9 @@ export const transfer = {
         nothingNewMessage:
             'The file has no training that this phone is missing.',
         result: 'Result',
+        none: 'Nothing',
         added: 'Added',
-        skipped: 'Skipped: already here or empty',
+        skipped: 'Skipped as duplicate or empty',
         rejectedTitle: 'This file cannot be imported',
         unchanged: 'Your history has not been changed.',
     },

@@ -11,8 +11,8 @@ export const settings: PolishMessages<typeof english> = {
         notificationTitle: 'Czas pożonglować',
         notificationBody:
             'Dziś nie było jeszcze treningu. Wystarczy kilka minut.',
-        permissionRefused:
-            'Przypomnienie wymaga powiadomień. Zezwól na nie aplikacji Dropless w ustawieniach telefonu.',
+        permissionRefused: 'Przypomnienie wymaga zgody na powiadomienia.',
+        openSettings: 'Zezwól',
         permissionLost:
             'Codzienne przypomnienie zostało wyłączone, bo brakuje zgody na powiadomienia.',
         turnOn: 'Włącz',

@@ -30,6 +30,7 @@ export const transfer: PolishMessages<typeof english> = {
         stillImporting: 'Poczekaj chwilę: import jeszcze trwa.',
         exportedOn: 'Eksport z {{date}}',
         onThisPhone: 'Teraz w telefonie: {{storedCounts}}.',
+        noHistory: 'W telefonie nie ma jeszcze historii.',
         chooseMode: 'Scalić czy zastąpić?',
         merge: 'Scal',
         mergeHint: 'Zachowuje dane z telefonu i dodaje to, co nowe.',
@@ -37,7 +38,7 @@ export const transfer: PolishMessages<typeof english> = {
         replaceHint: 'Usuwa historię z telefonu i zostawia tylko tę z pliku.',
         replaceTitle: 'Zastąpić historię?',
         replaceMessage:
-            'Obecna historia ({{storedCounts}}) zostanie usunięta z telefonu. Tego nie można cofnąć.',
+            'Historia i kalibracje z pliku zastąpią te w telefonie. Tego nie można cofnąć.',
         replaceConfirm: 'Zastąp historię',
         writeFailed:
             'Import się nie udał i nic nie zostało zmienione. Sprawdź, czy w telefonie jest wolne miejsce.',
@@ -47,8 +48,9 @@ export const transfer: PolishMessages<typeof english> = {
         nothingNewMessage:
             'W pliku nie ma treningów, których brakuje w telefonie.',
         result: 'Wynik',
+        none: 'Brak',
         added: 'Dodane',
-        skipped: 'Pominięte: już są lub są puste',
+        skipped: 'Pominięte (powtórzone lub puste)',
         rejectedTitle: 'Nie można zaimportować pliku',
         unchanged: 'Twoja historia nie została zmieniona.',
     },
