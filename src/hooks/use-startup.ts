@@ -5,6 +5,8 @@ import { prepareDatabase } from '../services/data/prepare-database'
 import { useQuery } from '@tanstack/react-query'
 import { useServices } from './use-services'
 
+const SETTINGS_RETRY_INTERVAL_MS = 1000
+
 interface Startup {
     /** Undefined until the database is ready. */
     settings: Settings | undefined
@@ -24,6 +26,9 @@ export function useStartup(): Startup {
         queryKey: [STORED_DATA_KEY, 'settings'],
         queryFn: () => loadSettings(services),
         enabled: isDatabaseReady,
+        // No screen offers a retry for a failed reload, which would leave the settings outdated.
+        refetchInterval: ({ state }) =>
+            state.data && state.error ? SETTINGS_RETRY_INTERVAL_MS : false,
     })
     const currentQuery = isDatabaseReady ? settingsQuery : databaseQuery
 
