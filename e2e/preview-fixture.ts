@@ -1,9 +1,9 @@
 import { translators } from '../src/locales/translators'
 import { test as baseTest, expect } from '@playwright/test'
 
-/** Warnings that react-native-web prints for libraries written for the phone. */
-const LIBRARY_WARNING_PATTERN =
-    /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props/
+/** What react-native-web prints for libraries written for the phone, and the panel's crash. */
+const EXPECTED_MESSAGE_PATTERN =
+    /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props|Simulated crash/
 
 function createPreviewDriver(page, language) {
     const phone = page.locator('#phone')
@@ -55,7 +55,7 @@ export const test = baseTest.extend({
         page.on('pageerror', error => consoleMessages.push(error.message))
         page.on('console', message => {
             const isProblem = ['error', 'warning'].includes(message.type())
-            if (isProblem && !LIBRARY_WARNING_PATTERN.test(message.text())) {
+            if (isProblem && !EXPECTED_MESSAGE_PATTERN.test(message.text())) {
                 consoleMessages.push(message.text())
             }
         })

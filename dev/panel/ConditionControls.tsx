@@ -8,6 +8,7 @@ const CONDITION_LABELS: [ConditionName, string][] = [
     ['isMicrophoneReal', 'Real microphone'],
     ['isPermissionRefused', 'Refuse permissions'],
     ['isMailAppMissing', 'No mail app'],
+    ['isSettingsCrashing', 'Crash Settings'],
     ['isWriteFailing', 'Fail writes'],
     ['isReadFailing', 'Fail reads'],
     ['isReadStalled', 'Stall reads'],

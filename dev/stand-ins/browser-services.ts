@@ -33,6 +33,13 @@ const browserTonePlayer: TonePlayer = {
     releaseTones: () => logEvent('Released the tones'),
 }
 
+function getVersion(): string {
+    if (simulatedConditions.isSettingsCrashing) {
+        throw new Error('Simulated crash: isSettingsCrashing is true')
+    }
+    return version
+}
+
 async function openUrl(url: string): Promise<void> {
     if (simulatedConditions.isMailAppMissing && url.startsWith('mailto:')) {
         throw new Error(`No app handles url ${url}`)
@@ -44,7 +51,7 @@ export async function createBrowserServices(
     audioSource: AudioSource,
 ): Promise<AppServices> {
     return {
-        appInfo: { getVersion: () => version, getBuildNumber: () => 'preview' },
+        appInfo: { getVersion, getBuildNumber: () => 'preview' },
         appLifecycle: browserLifecycle,
         audioSource,
         clock: { getTimeMs: () => Date.now() },

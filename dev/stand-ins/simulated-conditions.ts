@@ -6,6 +6,7 @@ export const simulatedConditions = {
     isReadStalled: false,
     isWriteFailing: false,
     isMailAppMissing: false,
+    isSettingsCrashing: false,
     isSoundAccelerated: false,
 }
 
