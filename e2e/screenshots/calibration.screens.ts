@@ -34,20 +34,14 @@ test('every calibration step and failure', async ({
     await preview.clickPanelControl('Phone call')
     await saveScreenshot('calibration-3-paused')
     await preview.pressControl(t('calibration.restartStep'))
-    await playSilenceUntilText(
-        preview,
-        t('calibration.progress', { progress: 0, target: 10 }),
-    )
+    await playSilenceUntilText(preview, t('calibration.target', { target: 10 }))
     await preview.clickPanelControl('Accelerate sound')
     await preview.clickPanelControl('10 catches')
-    await preview.getControl(/^[5-9]$/).waitFor()
+    await preview.getControl(/^[5-9] /).waitFor()
     await saveScreenshot('calibration-3-catches')
     await preview.clickPanelControl('Accelerate sound')
 
-    await playSilenceUntilText(
-        preview,
-        t('calibration.progress', { progress: 0, target: 3 }),
-    )
+    await playSilenceUntilText(preview, t('calibration.target', { target: 3 }))
     await saveScreenshot('calibration-4-drops')
     await playSilenceUntilText(
         preview,

@@ -26,6 +26,7 @@ test('Train and the microphone permission', async ({
     await saveScreenshot('train-error')
     await preview.clickPanelControl('Fail reads')
     await preview.pressControl(t('common.retry'))
+    await preview.getText(t('catalogue.cascade-3.name_clubs')).waitFor()
     await saveScreenshot('train-clubs')
 
     await preview.runDataAction('Deselect trick')

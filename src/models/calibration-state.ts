@@ -19,7 +19,7 @@ export interface CalibrationState {
     countdownSeconds: number
     /** Whole seconds of silence, or sounds heard. */
     progress: number
-    /** Why the current step is repeated. */
+    /** Why the current step is about to be repeated. */
     failure: CalibrationFailure | 'interrupted' | null
     /** The result, once every step is complete. */
     calibration: Calibration | null

@@ -1,12 +1,12 @@
 import { AppText } from '../atoms/AppText'
-import { NoticeBanner } from './NoticeBanner'
-import type { ReactElement } from 'react'
 import { spacing } from '../../theme/metrics'
+import { useServices } from '../../hooks/use-services'
 import { useTranslation } from 'react-i18next'
 import type {
     CalibrationState,
     CalibrationStepName,
 } from '../../models/calibration-state'
+import { type ReactElement, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 interface CalibrationInstructionProps {
@@ -20,21 +20,31 @@ export function CalibrationInstruction({
     failure,
 }: CalibrationInstructionProps): ReactElement {
     const { t } = useTranslation()
+    const { screenReader } = useServices()
+    const title = failure
+        ? t(`calibration.failures.${failure}.title`)
+        : t(`calibration.steps.${stepName}.title`)
+    const message = failure
+        ? t(`calibration.failures.${failure}.message`)
+        : t(`calibration.steps.${stepName}.instruction`)
+
+    // The steps advance without a touch, so a screen reader would not notice them. The speech falls in the countdown.
+    useEffect(() => {
+        screenReader.announceText(title)
+    }, [screenReader, title])
+
     return (
         <View style={styles.instruction}>
-            <AppText role="heading" preset="headline" align="center">
-                {t(`calibration.steps.${stepName}.title`)}
+            <AppText
+                role="heading"
+                preset="headline"
+                color={failure ? 'error' : 'onSurface'}
+                align="center">
+                {title}
             </AppText>
-            {failure ? (
-                <NoticeBanner
-                    isError
-                    message={t(`calibration.failures.${failure}.title`)}
-                />
-            ) : (
-                <AppText color="onSurfaceVariant" align="center">
-                    {t(`calibration.steps.${stepName}.instruction`)}
-                </AppText>
-            )}
+            <AppText color="onSurfaceVariant" align="center">
+                {message}
+            </AppText>
         </View>
     )
 }

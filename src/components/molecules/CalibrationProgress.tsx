@@ -23,7 +23,7 @@ export function CalibrationProgress({
     const { colors } = useAppTheme()
     const isListening = countdownSeconds === null
     const caption = isListening
-        ? t('calibration.progress', { progress, target })
+        ? t('calibration.target', { target })
         : t('calibration.countdown')
 
     return (
@@ -31,9 +31,13 @@ export function CalibrationProgress({
             <FittedNumber
                 value={countdownSeconds ?? progress}
                 color={isListening ? 'primary' : 'onSurfaceVariant'}
-                accessibilityLabel={String(countdownSeconds ?? progress)}
+                accessibilityLabel={`${countdownSeconds ?? progress} ${caption}`}
             />
-            <AppText preset="title" color="onSurfaceVariant" align="center">
+            <AppText
+                aria-hidden
+                preset="title"
+                color="onSurfaceVariant"
+                align="center">
                 {caption}
             </AppText>
             <View style={styles.dots}>

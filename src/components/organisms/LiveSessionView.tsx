@@ -117,6 +117,8 @@ export function LiveSessionView({ setup }: LiveSessionViewProps): ReactElement {
 const styles = StyleSheet.create({
     content: {
         flex: 1,
+        // With large fonts the attempt list gives way, so that Stop is never covered.
+        overflow: 'hidden',
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.sm,

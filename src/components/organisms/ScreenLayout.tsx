@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     },
     footer: {
         paddingHorizontal: spacing.lg,
-        paddingTop: spacing.xs,
+        paddingTop: spacing.sm,
         paddingBottom: spacing.md,
     },
 })

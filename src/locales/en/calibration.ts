@@ -37,7 +37,7 @@ export const calibration = {
     },
     begin: 'Begin',
     countdown: 'Get ready',
-    progress: '{{progress}} of {{target}}',
+    target: 'of {{target}}',
     meter: 'What the phone hears',
     privacy: 'Sound is never recorded or sent anywhere.',
     restartStep: 'Restart this step',

@@ -40,7 +40,7 @@ export const calibration: PolishMessages<typeof english> = {
     },
     begin: 'Zaczynamy',
     countdown: 'Przygotuj się',
-    progress: '{{progress}} z {{target}}',
+    target: 'z {{target}}',
     meter: 'Co słyszy telefon',
     privacy: 'Dźwięk nie jest nagrywany ani wysyłany.',
     restartStep: 'Powtórz ten krok',

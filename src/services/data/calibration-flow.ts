@@ -31,6 +31,8 @@ import {
 
 /** Long enough to read the instruction and pick up the props. */
 const COUNTDOWN_MS = 4000
+/** Long enough to move the phone or silence the room as well. */
+const REPEAT_COUNTDOWN_MS = 9000
 /** After this many failures in a row the flow waits for a tap, so that a forgotten phone stops listening. */
 const MAX_FAILURE_COUNT = 3
 
@@ -87,22 +89,21 @@ export function createCalibrationFlow(services: AppServices): CalibrationFlow {
             levelStore.updateState(
                 appendLevel(levelStore.getState(), level, hasCountedSound),
             )
-            updateState({ phase: 'listening', progress })
+            updateState({ phase: 'listening', progress, failure: null })
             if (outcome?.status === 'ok') {
                 failureCount = 0
-                updateState({ failure: null })
                 services.tonePlayer.playTone('attempt_end')
                 onResult(outcome.result)
             } else if (outcome) {
                 handleFailure(outcome.reason)
             }
         }
-        countdownMs = COUNTDOWN_MS
+        countdownMs = failureCount > 0 ? REPEAT_COUNTDOWN_MS : COUNTDOWN_MS
         levelStore.updateState(SILENT_LEVEL_HISTORY)
         updateState({
             stepName,
             phase: 'countdown',
-            countdownSeconds: COUNTDOWN_MS / 1000,
+            countdownSeconds: countdownMs / 1000,
             progress: 0,
         })
         microphone.open()
