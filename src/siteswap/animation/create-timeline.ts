@@ -14,6 +14,13 @@ const GRAVITY_CM_PER_S2 = 981
 /** Gravity is reduced for a higher pattern, in which the juggler would be too small to see. */
 const MAX_ARC_HEIGHT_CM = 260
 
+/** Clubs and rings need more room than balls, so they are juggled slower and higher. */
+const BEAT_FACTORS: Record<PropId, number> = {
+    balls: 1,
+    clubs: 1.18,
+    rings: 1.15,
+}
+
 const YO_YO_CLEARANCE_CM = 5
 const YO_YO_SAMPLES_PER_BEAT = 10
 
@@ -68,14 +75,15 @@ export function createTimeline(
     style: MotionStyle,
     propId: PropId,
 ): Timeline {
-    const plan = createMotionPlan(pattern, style)
+    const beatMs = style.beatMs * BEAT_FACTORS[propId]
+    const plan = createMotionPlan(pattern, { ...style, beatMs })
     const hands = {
         left: createHandTrack(plan, 'left'),
         right: createHandTrack(plan, 'right'),
     }
     const timeline: Timeline = {
         propId,
-        beatMs: style.beatMs,
+        beatMs,
         period: plan.pattern.period,
         hands,
         props: traceOrbits(plan.pattern).map(orbit =>

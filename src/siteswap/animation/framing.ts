@@ -27,6 +27,8 @@ const STILL_SEARCH_BEATS = 6
 const STILL_SAMPLES_PER_BEAT = 6
 /** Props that are further apart than this do not make a still picture any clearer. */
 const CLEAR_DISTANCE_CM = 24
+/** The centimetres of mean height that one centimetre of distance is worth. */
+const DISTANCE_WEIGHT = 2
 
 function getApex(flight: Flight): Point {
     const progress =
@@ -66,7 +68,7 @@ function scoreStillPicture(positions: Point[]): number {
             minDistance = Math.min(minDistance, getDistance(position, other))
         }
     })
-    return minDistance + heightSum / positions.length
+    return DISTANCE_WEIGHT * minDistance + heightSum / positions.length
 }
 
 /** The beat that shows the pattern best in one picture: the props are high, apart and clear of the face. */

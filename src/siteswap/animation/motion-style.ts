@@ -12,6 +12,7 @@ export interface HandStep {
 
 /** What a siteswap leaves open: the tempo and the paths of the hands. */
 export interface MotionStyle {
+    /** The duration of a beat with balls. */
     beatMs: number
     /** The time from a catch to the next throw; `DEFAULT_DWELL_BEATS` if absent. */
     dwellBeats?: number
