@@ -26,6 +26,8 @@ async function loadTrickResults(
         dailyResults[maxIndex(dailyResults, day => day.bestCatches)]
     const durationDay =
         dailyResults[maxIndex(dailyResults, day => day.longestDurationMs)]
+    // Each day has an attempt, so these days contain the recent ones and SQLite sorts only those.
+    const [firstRecentDay] = dailyResults.slice(-RECENT_ATTEMPT_COUNT)
     const [countRecord, longestAttempt, recentAttempts] = await Promise.all([
         selectBestAttemptOfDay(database, filter, countDay.localDate, 'catches'),
         selectBestAttemptOfDay(
@@ -34,7 +36,12 @@ async function loadTrickResults(
             durationDay.localDate,
             'durationMs',
         ),
-        selectRecentAttempts(database, filter, RECENT_ATTEMPT_COUNT),
+        selectRecentAttempts(
+            database,
+            filter,
+            firstRecentDay.localDate,
+            RECENT_ATTEMPT_COUNT,
+        ),
     ])
     return {
         propId: filter.propId,

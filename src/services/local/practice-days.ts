@@ -3,17 +3,12 @@ import { SESSIONS_TABLE } from './sessions'
 import type { Session } from '../../models/session'
 import { buildSelect } from './table'
 
-const HAS_ATTEMPTS =
-    'EXISTS (SELECT 1 FROM attempts WHERE session_id = sessions.id)'
-
-/** Returns each local date that has an attempt, oldest first. */
+/** Returns each local date that has an attempt, oldest first. A session without one is never stored. */
 export async function selectPracticeDates(
     database: Database,
 ): Promise<string[]> {
     const rows = await database.query<{ localDate: string }>(
-        `SELECT DISTINCT local_date AS localDate FROM sessions
-         WHERE ${HAS_ATTEMPTS}
-         ORDER BY local_date`,
+        'SELECT DISTINCT local_date AS localDate FROM sessions ORDER BY local_date',
     )
     return rows.map(row => row.localDate)
 }
@@ -25,7 +20,7 @@ export async function selectTrainingTimeMs(
 ): Promise<number> {
     const [{ durationMs }] = await database.query<{ durationMs: number }>(
         `SELECT TOTAL(ended_at - started_at) AS durationMs FROM sessions
-         WHERE local_date IN (${localDates.map(() => '?').join(', ')}) AND ${HAS_ATTEMPTS}`,
+         WHERE local_date IN (${localDates.map(() => '?').join(', ')})`,
         localDates,
     )
     return durationMs
@@ -36,7 +31,7 @@ export function selectLatestSessions(database: Database): Promise<Session[]> {
     return database.query<Session>(
         `${buildSelect(SESSIONS_TABLE)} WHERE id IN (
              SELECT (
-                 SELECT id FROM sessions WHERE trick_id = tricks.id AND ${HAS_ATTEMPTS}
+                 SELECT id FROM sessions WHERE trick_id = tricks.id
                  ORDER BY local_date DESC, started_at DESC LIMIT 1
              ) FROM tricks
          )

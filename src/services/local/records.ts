@@ -43,16 +43,17 @@ export async function selectBestAttemptOfDay(
     return attempt
 }
 
-/** Returns at most `limit` attempts, newest first. */
+/** Returns at most `limit` attempts from `startDate` on, newest first. */
 export function selectRecentAttempts(
     database: Database,
     { trickId, propId }: AttemptFilter,
+    startDate: string,
     limit: number,
 ): Promise<DatedAttempt[]> {
     return database.query<DatedAttempt>(
-        `${SELECT_DATED_ATTEMPTS}
+        `${SELECT_DATED_ATTEMPTS} AND local_date >= ?
          ORDER BY local_date DESC, started_at DESC, created_at DESC, attempts.rowid DESC
          LIMIT ?`,
-        [trickId, propId, limit],
+        [trickId, propId, startDate, limit],
     )
 }
