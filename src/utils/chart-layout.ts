@@ -2,10 +2,12 @@ import { convertFromEpochDay } from './epoch-days'
 import { scaleLinear } from 'd3-scale'
 import type { ProgressSeries, SeriesPoint } from './progress-series'
 import { area, line } from 'd3-shape'
-import { groups, maxIndex, minIndex, tickStep } from 'd3-array'
+import { groups, maxIndex, minIndex, sum, tickStep } from 'd3-array'
 
 /** Keeps the largest marker inside the picture. */
 const MARKER_MARGIN = 9
+/** The width of one day in a month on a 320-point screen, where every record is still marked. */
+const MIN_MARKER_DISTANCE = 6.5
 const DATE_AXIS_HEIGHT = 24
 const AXIS_DIGIT_WIDTH = 7
 /** The width from which one day is drawn. Narrower buckets show more days and more noise. */
@@ -19,6 +21,7 @@ const PATH_FRACTION_DIGITS = 1
 export interface ChartPoint extends SeriesPoint {
     x: number
     bestY: number
+    /** The mean of the daily averages in the bucket of this point. */
     averageY: number
 }
 
@@ -28,6 +31,7 @@ export interface ChartLayout {
     height: number
     plot: { left: number; right: number; top: number; bottom: number }
     points: ChartPoint[]
+    markedRecords: ChartPoint[]
     valueTicks: { value: number; y: number }[]
     dateTicks: { localDate: string; x: number }[]
     spanDays: number
@@ -54,18 +58,33 @@ function calculateDayTicks({ startDay, endDay }: ProgressSeries): number[] {
         : [startDay, endDay]
 }
 
-/** Keeps both ends of the series and the best day of each bucket, so that no peak is lost. */
-function downsamplePoints(
+/** Groups adjacent days. The first and the last day have a bucket each, so that both are drawn. */
+function groupIntoBuckets(
     { startDay, endDay, points, firstPoint, lastPoint }: ProgressSeries,
     plotWidth: number,
-): SeriesPoint[] {
+): SeriesPoint[][] {
     const bucketDays = Math.ceil(
         ((endDay - startDay + 1) * BUCKET_WIDTH) / plotWidth,
     )
-    const peaks = groups(points, point =>
-        Math.floor((point.epochDay - startDay) / bucketDays),
-    ).map(([, bucket]) => bucket[maxIndex(bucket, point => point.bestCatches)])
-    return Array.from(new Set([firstPoint, ...peaks, lastPoint]))
+    return groups(points, point =>
+        point === firstPoint || point === lastPoint
+            ? point.localDate
+            : Math.floor((point.epochDay - startDay) / bucketDays),
+    ).map(([, bucket]) => bucket)
+}
+
+/** Of records whose markers would overlap, the latest is kept. */
+function findMarkedRecords(points: ChartPoint[]): ChartPoint[] {
+    const markedPoints: ChartPoint[] = []
+    for (const point of points.filter(({ isRecord }) => isRecord).reverse()) {
+        if (
+            markedPoints.length === 0 ||
+            markedPoints[0].x - point.x >= MIN_MARKER_DISTANCE
+        ) {
+            markedPoints.unshift(point)
+        }
+    }
+    return markedPoints
 }
 
 export function createChartLayout(
@@ -87,13 +106,19 @@ export function createChartLayout(
         [plot.left, plot.right],
     )
     const getY = scaleLinear([0, topValue], [plot.bottom, plot.top])
-    const points = downsamplePoints(series, plot.right - plot.left).map(
-        point => ({
-            ...point,
-            x: getX(point.epochDay),
-            bestY: getY(point.bestCatches),
-            averageY: getY(point.averageCatches),
-        }),
+    const points = groupIntoBuckets(series, plot.right - plot.left).map(
+        bucket => {
+            // The best day stands for its bucket, so that no peak is lost.
+            const point = bucket[maxIndex(bucket, day => day.bestCatches)]
+            return {
+                ...point,
+                x: getX(point.epochDay),
+                bestY: getY(point.bestCatches),
+                averageY: getY(
+                    sum(bucket, day => day.averageCatches) / bucket.length,
+                ),
+            }
+        },
     )
     const bestCoordinates = points.map((point): [number, number] => [
         point.x,
@@ -107,6 +132,7 @@ export function createChartLayout(
         height,
         plot,
         points,
+        markedRecords: findMarkedRecords(points),
         valueTicks: tickValues.map(value => ({ value, y: getY(value) })),
         dateTicks: calculateDayTicks(series).map(epochDay => ({
             localDate: convertFromEpochDay(epochDay),

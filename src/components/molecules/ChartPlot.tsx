@@ -12,7 +12,7 @@ const MAX_MARKED_POINT_COUNT = 31
 interface ChartPlotProps {
     layout: ChartLayout
     highlightedPoint: ChartPoint
-    /** Draws a vertical line through `highlightedPoint`. */
+    /** Draws a vertical line through `highlightedPoint`. A single point always has one. */
     hasCursor?: boolean
 }
 
@@ -23,9 +23,8 @@ export function ChartPlot({
     hasCursor,
 }: ChartPlotProps): ReactElement {
     const { colors } = useAppTheme()
-    const { width, height, plot, points, valueTicks } = layout
+    const { width, height, plot, points, markedRecords, valueTicks } = layout
     const isSparse = points.length <= MAX_MARKED_POINT_COUNT
-    const recordPoints = points.filter(point => point.isRecord)
     const gridPath = valueTicks
         .map(({ y }) => `M${plot.left} ${y}H${plot.right}`)
         .join('')
@@ -39,7 +38,7 @@ export function ChartPlot({
                     fill={colors.secondary}
                     fillOpacity={0.12}
                 />
-                {hasCursor && (
+                {(hasCursor || points.length === 1) && (
                     <Path
                         d={`M${highlightedPoint.x} ${plot.top}V${plot.bottom}`}
                         stroke={colors.outline}
@@ -60,11 +59,10 @@ export function ChartPlot({
                 {isSparse && (
                     <Path d={drawMarkers(points, 3)} fill={colors.secondary} />
                 )}
-                {recordPoints.length > 0 && (
+                {markedRecords.length > 0 && (
                     <Path
-                        d={drawMarkers(recordPoints, isSparse ? 5 : 3.2)}
+                        d={drawMarkers(markedRecords, isSparse ? 4.5 : 2.8)}
                         fill={colors.primary}
-                        stroke={colors.surface}
                     />
                 )}
                 <Circle

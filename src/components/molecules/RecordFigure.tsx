@@ -1,12 +1,13 @@
 import { AppPressable } from '../atoms/AppPressable'
+import { AppText } from '../atoms/AppText'
 import type { DatedAttempt } from '../../models/statistics'
 import type { ReactElement } from 'react'
 import { StatFigure } from './StatFigure'
+import { View } from 'react-native'
 import { formatDuration } from '../../utils/format-duration'
 import { useDayFormatter } from '../../hooks/use-day-formatter'
 import { useOpenSession } from '../../hooks/use-open-session'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 interface RecordFigureProps {
     kind: 'count' | 'duration'
@@ -32,20 +33,17 @@ export function RecordFigure({
     return (
         <AppPressable
             accessibilityLabel={`${label}: ${value}, ${dateText}`}
-            onPress={() => openSession(attempt.sessionId)}
-            style={styles.button}>
+            onPress={() => openSession(attempt.sessionId)}>
             <View aria-hidden>
                 <StatFigure
                     label={label}
                     value={value}
                     color={isCount ? 'primary' : 'onSurface'}
-                    detail={dateText}
                 />
+                <AppText preset="caption" color="onSurfaceVariant">
+                    {dateText}
+                </AppText>
             </View>
         </AppPressable>
     )
 }
-
-const styles = StyleSheet.create({
-    button: { flexGrow: 1, flexShrink: 1 },
-})

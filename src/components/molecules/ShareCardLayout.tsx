@@ -5,6 +5,9 @@ import { spacing } from '../../theme/metrics'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, type TextStyle, View } from 'react-native'
 
+/** A longer siteswap is left out, because a truncated one denotes a different pattern. */
+const MAX_SHOWN_SITESWAP_LENGTH = 12
+
 interface ShareCardLayoutProps {
     heading: string
     trickName: string
@@ -29,7 +32,7 @@ export function ShareCardLayout({
                 <FixedSizeText preset="label" color="primary">
                     {heading}
                 </FixedSizeText>
-                {siteswap ? (
+                {siteswap && siteswap.length <= MAX_SHOWN_SITESWAP_LENGTH ? (
                     <FixedSizeText
                         preset="captionStrong"
                         color="secondary"

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
         gap: spacing.xs,
         paddingVertical: spacing.md,
     },
-    texts: { flex: 1, marginLeft: spacing.sm },
+    texts: { flex: 1, marginLeft: spacing.sm, marginRight: spacing.xs },
 })

@@ -18,14 +18,14 @@ import type {
     TrickHistory,
     TrickResults,
 } from '../../models/statistics'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, type TextStyle, View } from 'react-native'
 
 const MAX_FIGURE_FONT_SIZE = 128
 /** The figure leaves the rest of the card's width to its caption. */
 const MAX_FIGURE_WIDTH = 220
-/** The width of a digit and the height of a line of Barlow Condensed, relative to the font size. */
+/** The width of a digit and the descent of Barlow Condensed, relative to the font size. */
 const DIGIT_WIDTH_RATIO = 0.5
-const LINE_HEIGHT_RATIO = 1.2
+const DESCENT_RATIO = 0.2
 
 interface RecordShareCardProps {
     history: TrickHistory
@@ -48,10 +48,7 @@ export function RecordShareCard({
     const isCount = kind === 'count'
     const durationText = formatDuration(durationMs)
     const figureText = isCount ? String(catches) : durationText
-    const fontSize = Math.min(
-        MAX_FIGURE_FONT_SIZE,
-        MAX_FIGURE_WIDTH / (figureText.length * DIGIT_WIDTH_RATIO),
-    )
+    const figureStyles = calculateFigureStyles(figureText.length)
 
     function getHeading(): string {
         if (!isCount) {
@@ -105,25 +102,16 @@ export function RecordShareCard({
             siteswap={trick.siteswap}
             propText={t(`common.props.${propId}`)}
             dateText={formatDate(localDate, 'D MMMM YYYY', language)}>
-            <View style={styles.figureLine}>
+            <View style={[styles.figureLine, figureStyles.line]}>
                 <FixedSizeText
                     preset="screenTitle"
                     color="primary"
-                    style={{
-                        fontSize,
-                        lineHeight: fontSize * LINE_HEIGHT_RATIO,
-                    }}>
+                    style={figureStyles.figure}>
                     {figureText}
                 </FixedSizeText>
                 <FixedSizeText
                     preset="bodyStrong"
-                    style={[
-                        styles.caption,
-                        {
-                            marginBottom:
-                                fontSize * (LINE_HEIGHT_RATIO - 1) - spacing.xs,
-                        },
-                    ]}>
+                    style={[styles.caption, figureStyles.caption]}>
                     {getCaption()}
                 </FixedSizeText>
             </View>
@@ -132,12 +120,27 @@ export function RecordShareCard({
     )
 }
 
+/** Fits a figure of `characterCount` into its width, with the caption on its baseline. */
+function calculateFigureStyles(
+    characterCount: number,
+): Record<'line' | 'figure' | 'caption', TextStyle> {
+    const fontSize = Math.min(
+        MAX_FIGURE_FONT_SIZE,
+        MAX_FIGURE_WIDTH / (characterCount * DIGIT_WIDTH_RATIO),
+    )
+    const descent = fontSize * DESCENT_RATIO
+    return {
+        line: { marginVertical: spacing.lg - descent },
+        figure: { fontSize, lineHeight: fontSize + descent },
+        caption: { marginBottom: descent - spacing.xs },
+    }
+}
+
 const styles = StyleSheet.create({
     figureLine: {
         flexDirection: 'row',
         alignItems: 'flex-end',
         gap: spacing.sm,
-        marginVertical: -spacing.sm,
     },
     caption: { flex: 1 },
 })

@@ -45,15 +45,19 @@ export function ResultsChart({
             return <StatFigure label={label} value={null} />
         }
         return (
-            <StatFigure
-                label={label}
-                value={formatChange(change)}
-                color={change > 0 ? 'success' : 'onSurface'}
-                detail={t('progress.chart.changeDetail', {
-                    firstCatches: series.firstPoint.bestCatches,
-                    lastCatches: series.lastPoint.bestCatches,
-                })}
-            />
+            <View accessible>
+                <StatFigure
+                    label={label}
+                    value={formatChange(change)}
+                    color={change > 0 ? 'success' : 'onSurface'}
+                />
+                <AppText preset="caption" color="onSurfaceVariant">
+                    {t('progress.chart.changeDetail', {
+                        firstCatches: series.firstPoint.bestCatches,
+                        lastCatches: series.lastPoint.bestCatches,
+                    })}
+                </AppText>
+            </View>
         )
     }
 
@@ -120,5 +124,5 @@ const styles = StyleSheet.create({
         paddingTop: spacing.md,
         borderTopWidth: 1,
     },
-    figure: { flexGrow: 1, flexBasis: 76 },
+    figure: { flexGrow: 1, minWidth: '28%' },
 })

@@ -8,6 +8,7 @@ import { TrainedTrickPicker } from './TrainedTrickPicker'
 import { TrickAchievements } from './TrickAchievements'
 import { getFilteredResults } from '../../utils/trick-results'
 import { spacing } from '../../theme/metrics'
+import { useSettings } from '../../hooks/use-settings'
 import { useTranslation } from 'react-i18next'
 import { useTrickHistory } from '../../hooks/use-trick-history'
 import { useTrickName } from '../../hooks/use-trick-name'
@@ -26,20 +27,26 @@ interface TrickProgressProps {
     onSharePress: (filter: AttemptFilter) => void
 }
 
-/** The chart and records of one trick: the most recently trained, until the user picks another. */
+/** The chart and records of one trick: the one picked here, else the one on Train, else the last trained. */
 export function TrickProgress({
     latestSessions,
     onDayPress,
     onSharePress,
 }: TrickProgressProps): ReactElement {
     const { t } = useTranslation()
+    const settings = useSettings()
     const getTrickName = useTrickName()
     const [selectedTrickId, setSelectedTrickId] = useState<string | null>(null)
     const [propId, setPropId] = useState<PropId | null>(null)
     const { trickId } =
-        latestSessions.find(session => session.trickId === selectedTrickId) ??
+        findSession(selectedTrickId) ??
+        findSession(settings.selectedTrickId) ??
         latestSessions[0]
     const historyQuery = useTrickHistory(trickId)
+
+    function findSession(id: string | null): TrickSession | undefined {
+        return latestSessions.find(session => session.trickId === id)
+    }
 
     function renderHistory(history: TrickHistory): ReactElement {
         const { trick } = history

@@ -3,7 +3,6 @@ export const progress = {
         title: 'No training yet — start your first session',
         message: 'Your streak, records and charts will appear here.',
         action: 'Start training',
-        illustration: 'A juggler with three balls',
     },
     noAttempts: {
         title: 'No attempts yet',

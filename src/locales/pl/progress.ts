@@ -6,7 +6,6 @@ export const progress: PolishMessages<typeof english> = {
         title: 'Brak treningów — zacznij pierwszą sesję',
         message: 'Tutaj pojawią się Twoja seria, rekordy i wykresy.',
         action: 'Zacznij trening',
-        illustration: 'Postać żonglująca trzema piłkami',
     },
     noAttempts: {
         title: 'Nie ma jeszcze prób',

@@ -2,7 +2,6 @@ import { AppButton } from '../../components/atoms/AppButton'
 import { AppIcon } from '../../components/atoms/AppIcon'
 import { ChoiceChip } from '../../components/atoms/ChoiceChip'
 import { MessageView } from '../../components/molecules/MessageView'
-import { PatternAnimation } from '../../components/organisms/PatternAnimation'
 import { PracticeCalendar } from '../../components/organisms/PracticeCalendar'
 import type { ProgressOverview } from '../../models/statistics'
 import { QueryView } from '../../components/molecules/QueryView'
@@ -10,20 +9,24 @@ import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import { StatTiles } from '../../components/molecules/StatTiles'
 import type { TabScreenProps } from '../../types/navigation'
+import { TrickPicture } from '../../components/organisms/TrickPicture'
 import { TrickProgress } from '../../components/organisms/TrickProgress'
 import { formatTrainingTime } from '../../utils/format-training-time'
-import { useIsScreenVisible } from '../../hooks/use-is-screen-visible'
 import { useProgressOverview } from '../../hooks/use-progress-overview'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-const ILLUSTRATED_TRICK = { id: 'cascade-3', siteswap: '3' }
+const ILLUSTRATED_TRICK = {
+    id: 'cascade-3',
+    siteswap: '3',
+    propCount: 3,
+    hasAnimation: true,
+}
 
 export function ProgressScreen({
     navigation,
 }: TabScreenProps<'Progress'>): ReactElement {
     const { t } = useTranslation()
-    const isScreenVisible = useIsScreenVisible()
     const overviewQuery = useProgressOverview()
     const hasHistory = Boolean(overviewQuery.data?.latestSessions.length)
 
@@ -38,14 +41,7 @@ export function ProgressScreen({
                 message={t('progress.empty.message')}
                 illustration={
                     <View style={styles.illustration}>
-                        <PatternAnimation
-                            trick={ILLUSTRATED_TRICK}
-                            propId="balls"
-                            isPlaying={isScreenVisible}
-                            accessibilityLabel={t(
-                                'progress.empty.illustration',
-                            )}
-                        />
+                        <TrickPicture trick={ILLUSTRATED_TRICK} />
                     </View>
                 }>
                 <AppButton
