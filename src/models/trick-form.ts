@@ -9,7 +9,8 @@ import {
 import { type TrickFields, trickFieldsSchema } from './trick'
 
 /** Soft hyphens, zero-width spaces and direction marks, which come with text copied from a web page. */
-const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
+const FORMAT_CHARACTERS =
+    /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g
 
 const fieldSchemas = trickFieldsSchema.shape
 
@@ -31,11 +32,14 @@ function removeNulCharacters(text: string): string {
 }
 
 function normalizeLine(text: string): string {
-    return removeNulCharacters(text).replace(/\s+/g, ' ').trim()
+    return removeNulCharacters(text)
+        .replace(FORMAT_CHARACTERS, '')
+        .replace(/\s+/g, ' ')
+        .trim()
 }
 
 export function parseSiteswapInput(text: string): SiteswapInput {
-    const line = normalizeLine(text.replace(FORMAT_CHARACTERS, ''))
+    const line = normalizeLine(text)
     // Free text, such as "(4,4) with a Pirouette", keeps its spaces and letter case.
     const siteswap = parseSiteswap(line).success
         ? normalizeSiteswap(line)

@@ -6,6 +6,9 @@ import { useAppTheme } from '../../hooks/use-app-theme'
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics'
 import { StyleSheet, View } from 'react-native'
 
+/** Adds to Paper's own padding, so that the text clears an icon. */
+const ICON_INSET = MIN_TOUCH_SIZE - spacing.lg
+
 interface SearchFieldProps {
     /** The placeholder and the accessibility label. */
     label: string
@@ -63,8 +66,8 @@ const styles = StyleSheet.create({
     field: { justifyContent: 'center' },
     input: { height: 48 },
     outline: { borderRadius: radius.card },
-    content: { paddingLeft: MIN_TOUCH_SIZE },
-    clearableContent: { paddingRight: MIN_TOUCH_SIZE },
+    content: { marginLeft: ICON_INSET },
+    clearableContent: { marginRight: ICON_INSET },
     searchIcon: {
         position: 'absolute',
         left: spacing.md,

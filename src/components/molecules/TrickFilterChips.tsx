@@ -1,9 +1,9 @@
 import { AppText } from '../atoms/AppText'
 import { ChipGroup } from './ChipGroup'
 import { ChoiceChip } from '../atoms/ChoiceChip'
+import { DIFFICULTIES } from '../../models/trick'
 import type { TrickFilter } from '../../catalogue/trick-sections'
 import { spacing } from '../../theme/metrics'
-import { useDifficultyOptions } from '../../hooks/use-difficulty-options'
 import { useTranslation } from 'react-i18next'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
@@ -34,7 +34,10 @@ export function TrickFilterChips({
     onChange,
 }: TrickFilterChipsProps): ReactElement {
     const { t } = useTranslation()
-    const difficultyOptions = useDifficultyOptions()
+    const difficultyOptions = DIFFICULTIES.map(value => ({
+        value,
+        label: t(`tricks.list.sections.${value}`),
+    }))
 
     function togglePropCount(propCount: number): void {
         onChange({

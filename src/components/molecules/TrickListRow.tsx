@@ -25,12 +25,13 @@ function TrickListRowContent({
     const { t } = useTranslation()
     const getTrickName = useTrickName()
     const name = getTrickName(trick)
+    const hasRecord = recordCatches !== null
     const spokenDetails = [
         trick.siteswap && `${t('tricks.list.siteswap')} ${trick.siteswap}`,
         t('common.propCount', { count: trick.propCount }),
-        recordCatches === null
-            ? t('tricks.list.noRecord')
-            : `${t('common.record')}: ${t('common.catchCount', { count: recordCatches })}`,
+        hasRecord
+            ? `${t('common.record')}: ${t('common.catchCount', { count: recordCatches })}`
+            : t('tricks.list.noRecord'),
     ]
 
     return (
@@ -55,16 +56,18 @@ function TrickListRowContent({
                 </AppText>
                 <TrickMetadata trick={trick} hasDifficulty={false} />
             </View>
-            {recordCatches === null ? (
-                <AppText preset="caption" color="onSurfaceVariant">
-                    {t('tricks.list.noRecord')}
+            <View style={styles.iconLine}>
+                <AppIcon
+                    name={hasRecord ? 'trophy' : 'trophy-outline'}
+                    color={hasRecord ? 'primary' : 'outline'}
+                    size={16}
+                />
+                <AppText
+                    preset="smallFigure"
+                    color={hasRecord ? 'onSurface' : 'onSurfaceVariant'}>
+                    {recordCatches ?? '–'}
                 </AppText>
-            ) : (
-                <View style={styles.iconLine}>
-                    <AppIcon name="trophy" size={16} />
-                    <AppText preset="smallFigure">{recordCatches}</AppText>
-                </View>
-            )}
+            </View>
         </AppPressable>
     )
 }

@@ -5,9 +5,9 @@ import { SiteswapFeedback } from '../molecules/SiteswapFeedback'
 import { TrickPreviewCard } from './TrickPreviewCard'
 import { spacing } from '../../theme/metrics'
 import { translateSiteswapError } from '../../locales/siteswap-error'
-import { useDifficultyOptions } from '../../hooks/use-difficulty-options'
 import { useTranslation } from 'react-i18next'
 import {
+    DIFFICULTIES,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
     type TrickFields,
@@ -36,7 +36,10 @@ export function TrickFormFields({
     form: { control, setFocus, setValue },
 }: TrickFormFieldsProps): ReactElement {
     const { t } = useTranslation()
-    const difficultyOptions = useDifficultyOptions()
+    const difficultyOptions = DIFFICULTIES.map(value => ({
+        value,
+        label: t(`common.difficulties.${value}`),
+    }))
     const { errors } = useFormState({ control })
     const { field: propCountField } = useController({
         control,

@@ -11,7 +11,10 @@ import {
     getSuggestedPropCount,
     resolvePropCount,
 } from '../../models/trick-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+
+/** Lets the whole form fit a tall phone without scrolling. */
+const WINDOW_HEIGHT_FRACTION = 0.23
 
 interface TrickPreviewCardProps {
     siteswapInput: SiteswapInput
@@ -26,13 +29,18 @@ export function TrickPreviewCard({
     onChangePropCount,
 }: TrickPreviewCardProps): ReactElement {
     const { t } = useTranslation()
+    const { height: windowHeight } = useWindowDimensions()
     const propCount = resolvePropCount(siteswapInput, chosenPropCount)
     const suggestedPropCount = getSuggestedPropCount(siteswapInput)
     const isPropCountFixed = siteswapInput.status === 'valid'
 
     return (
         <OutlinedCard style={styles.card}>
-            <View style={styles.picture}>
+            <View
+                style={[
+                    styles.picture,
+                    { height: windowHeight * WINDOW_HEIGHT_FRACTION },
+                ]}>
                 <TrickPicture
                     trick={{
                         id: 'preview',
@@ -96,7 +104,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         padding: spacing.md,
     },
-    picture: { width: '42%', height: 150 },
+    picture: { width: '44%' },
     propCountField: { flex: 1 },
     stepper: {
         flexDirection: 'row',

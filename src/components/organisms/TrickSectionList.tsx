@@ -54,13 +54,7 @@ export function TrickSectionList({
     function renderSectionTitle(key: TrickSection['key']): ReactElement {
         return (
             <View style={styles.sectionTitle}>
-                <SectionHeader
-                    title={
-                        key === 'custom'
-                            ? t('tricks.list.custom')
-                            : t(`common.difficulties.${key}`)
-                    }
-                />
+                <SectionHeader title={t(`tricks.list.sections.${key}`)} />
             </View>
         )
     }

@@ -116,7 +116,8 @@ const styles = StyleSheet.create({
         paddingTop: spacing.xs,
         paddingLeft: spacing.sm,
     },
-    viewChips: { flex: 1 },
+    // The narrow gap fits all four controls on one line at a width of 320.
+    viewChips: { flex: 1, columnGap: spacing.xs },
     figure: { gap: spacing.xs, padding: spacing.sm },
-    picture: { flexGrow: 1, minHeight: 120 },
+    picture: { flexGrow: 1, minHeight: 160 },
 })

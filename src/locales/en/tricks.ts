@@ -7,7 +7,12 @@ export const tricks = {
         clearSearch: 'Clear search',
         allDifficulties: 'All',
         props: 'Props',
-        custom: 'Custom',
+        sections: {
+            custom: 'Custom',
+            beginner: 'Beginner',
+            intermediate: 'Intermediate',
+            advanced: 'Advanced',
+        },
         add: 'Add a trick',
         selected: 'Selected',
         siteswap: 'Siteswap',
@@ -61,8 +66,8 @@ export const tricks = {
             'It has {{count}} attempt. Delete its history too? If you keep it, the trick leaves your list, but its records and practice days stay in Progress.',
         trainedMessage_other:
             'It has {{count}} attempts. Delete its history too? If you keep it, the trick leaves your list, but its records and practice days stay in Progress.',
-        keepHistory: 'Delete, keep history',
-        deleteHistory: 'Delete with history',
+        keepHistory: 'Delete trick only',
+        deleteHistory: 'Delete history too',
         hiddenTitle: 'Delete its history too?',
         hiddenMessage_one:
             'This deletes {{count}} attempt for good, and may shorten your streak.',

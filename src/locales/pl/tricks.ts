@@ -10,14 +10,19 @@ export const tricks: PolishMessages<typeof english> = {
         clearSearch: 'Wyczyść wyszukiwanie',
         allDifficulties: 'Wszystkie',
         props: 'Rekwizyty',
-        custom: 'Własne',
+        sections: {
+            custom: 'Własne',
+            beginner: 'Łatwe',
+            intermediate: 'Średnie',
+            advanced: 'Trudne',
+        },
         add: 'Dodaj trik',
         selected: 'Wybrany',
         siteswap: 'Siteswap',
         noRecord: 'Brak rekordu',
         noCustomTricks: {
             title: 'Dodaj własny trik',
-            message: 'Dowolny wzór lub układ, z siteswapem albo bez.',
+            message: 'Dowolny wzór lub układ, także bez siteswapu.',
         },
         noResults: {
             title: 'Nie znaleziono trików',
@@ -67,8 +72,8 @@ export const tricks: PolishMessages<typeof english> = {
             'Ma {{count}} prób. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
         trainedMessage_other:
             'Ma {{count}} próby. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
-        keepHistory: 'Usuń, zostaw historię',
-        deleteHistory: 'Usuń z historią',
+        keepHistory: 'Usuń tylko trik',
+        deleteHistory: 'Usuń też historię',
         hiddenTitle: 'Usunąć też historię?',
         hiddenMessage_one:
             'Usuniesz na zawsze {{count}} próbę. Twoja seria może się skrócić.',

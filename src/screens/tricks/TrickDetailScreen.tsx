@@ -13,9 +13,9 @@ import { TrickStatistics } from '../../components/organisms/TrickStatistics'
 import { TrickViewer } from '../../components/organisms/TrickViewer'
 import { useNavigation } from '@react-navigation/native'
 import { useRestoreTrick } from '../../hooks/use-restore-trick'
+import { useTrainTrick } from '../../hooks/use-train-trick'
 import { useTranslation } from 'react-i18next'
 import { useTrickName } from '../../hooks/use-trick-name'
-import { useUpdateSettings } from '../../hooks/use-update-settings'
 import type { StackNavigation, StackScreenProps } from '../../types/navigation'
 
 /** The header of a small phone truncates a longer name beside the Edit and Delete buttons. */
@@ -28,17 +28,11 @@ function TrickDetailContent({
     const { t } = useTranslation()
     const navigation = useNavigation<StackNavigation>()
     const getTrickName = useTrickName()
-    const settingsMutation = useUpdateSettings()
+    const trainTrick = useTrainTrick()
     const restoreMutation = useRestoreTrick()
     const name = getTrickName(trick)
     const isNameInHeader =
         trick.builtIn || name.length <= MAX_HEADER_NAME_LENGTH
-
-    function trainTrick(): void {
-        settingsMutation.mutate({ selectedTrickId: trick.id }, () =>
-            navigation.popTo('Main', { screen: 'Train' }),
-        )
-    }
 
     function shareProgress(): void {
         navigation.navigate('ShareImage', {
@@ -70,7 +64,7 @@ function TrickDetailContent({
                     {!trick.deleted && (
                         <AppButton
                             label={t('tricks.detail.train')}
-                            onPress={trainTrick}
+                            onPress={() => trainTrick(trick.id)}
                         />
                     )}
                 </ButtonRow>

@@ -37,15 +37,18 @@ function TrickEditor({ trick }: TrickEditorProps): ReactElement {
     const isNewTrick = trick === undefined
     const isSaved = savedTrickId !== null
 
-    // The retry action of a failed save holds the submitted values, so a later edit removes it.
-    useEffect(
-        () =>
-            subscribe({
-                formState: { values: true },
-                callback: () => showSnackbar(null),
-            }),
-        [subscribe, showSnackbar],
-    )
+    // The retry action of a failed save holds the submitted values, which an edit or a discard makes obsolete.
+    useEffect(() => {
+        const hideSnackbar = (): void => showSnackbar(null)
+        const unsubscribe = subscribe({
+            formState: { values: true },
+            callback: hideSnackbar,
+        })
+        return () => {
+            unsubscribe()
+            hideSnackbar()
+        }
+    }, [subscribe, showSnackbar])
 
     // Closing waits for the render that disables DiscardGuard.
     useEffect(() => {
