@@ -5,7 +5,6 @@ import { useEnableReminder } from './use-enable-reminder'
 import { useQueryClient } from '@tanstack/react-query'
 import { useRequiredContext } from './use-required-context'
 import { useServices } from './use-services'
-import { useSettings } from './use-settings'
 import { useSnackbar } from './use-snackbar'
 import { useTranslation } from 'react-i18next'
 import { useEffect, useEffectEvent } from 'react'
@@ -14,7 +13,6 @@ import { useEffect, useEffectEvent } from 'react'
 export function useReminderSync(): void {
     const { t } = useTranslation()
     const { appLifecycle } = useServices()
-    const { reminderOn } = useSettings()
     const { enableReminder } = useEnableReminder()
     const reminders = useRequiredContext(RemindersContext)
     const queryClient = useQueryClient()
@@ -30,7 +28,7 @@ export function useReminderSync(): void {
                     onPress: enableReminder,
                 },
             })
-        } else if (reminderOn) {
+        } else {
             showSnackbar({
                 text: t('settings.reminder.updateFailed'),
                 action: {

@@ -12,7 +12,7 @@ export const settings = {
         permissionLost:
             'The daily reminder was turned off because notifications are not allowed.',
         turnOn: 'Turn on',
-        updateFailed: 'The daily reminder could not be scheduled.',
+        updateFailed: 'The daily reminder could not be updated.',
     },
     counting: {
         section: 'Counting',

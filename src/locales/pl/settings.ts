@@ -16,7 +16,7 @@ export const settings: PolishMessages<typeof english> = {
         permissionLost:
             'Codzienne przypomnienie zostało wyłączone, bo brakuje zgody na powiadomienia.',
         turnOn: 'Włącz',
-        updateFailed: 'Nie udało się zaplanować przypomnienia.',
+        updateFailed: 'Nie udało się zaktualizować przypomnienia.',
     },
     counting: {
         section: 'Liczenie',

@@ -25,6 +25,8 @@ export function createReminders(services: AppServices): ObservableReminders {
     )
     const listeners = new Set<FailureListener>()
     let lastUpdate = Promise.resolve()
+    /** A failed update does not concern a user whose reminder has been off since the launch. */
+    let hasBeenEnabled = false
 
     function reportFailure(failure: ReminderFailure): void {
         listeners.forEach(listener => listener(failure))
@@ -34,6 +36,7 @@ export function createReminders(services: AppServices): ObservableReminders {
         cancelledDates: string[],
     ): Promise<void> {
         const settings = await loadSettings(services)
+        hasBeenEnabled ||= settings.reminderOn
         if (!settings.reminderOn) {
             return pendingNotifications.replaceAll([])
         }
@@ -64,7 +67,11 @@ export function createReminders(services: AppServices): ObservableReminders {
     function enqueueUpdate(cancelledDates: string[] = []): Promise<void> {
         lastUpdate = lastUpdate
             .then(() => updateNotifications(cancelledDates))
-            .catch(() => reportFailure('updateFailed'))
+            .catch(() => {
+                if (hasBeenEnabled) {
+                    reportFailure('updateFailed')
+                }
+            })
         return lastUpdate
     }
 

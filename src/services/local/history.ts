@@ -6,6 +6,11 @@ import type { Session } from '../../models/session'
 import { buildSelect } from './table'
 import type { Database, SqlStatement } from '../../types/database'
 
+const DEFAULT_CACHE_SIZE_KIB = 2000
+
+/** Trades memory for fewer page writes. SQLite allocates only the pages that it uses. */
+const BULK_CACHE_SIZE_KIB = 64 * 1024
+
 export async function selectHistoryCounts(
     database: Database,
 ): Promise<HistoryCounts> {
@@ -59,4 +64,16 @@ export function buildHistoryDeletes(): SqlStatement[] {
         { sql: 'DELETE FROM sessions' },
         { sql: 'DELETE FROM tricks WHERE built_in = 0' },
     ]
+}
+
+/** Random ids touch index pages in random order, so a large transaction needs a larger page cache. */
+export function executeBulkBatch(
+    database: Database,
+    statements: SqlStatement[],
+): Promise<void> {
+    return database.executeBatch([
+        { sql: `PRAGMA cache_size = -${BULK_CACHE_SIZE_KIB}` },
+        ...statements,
+        { sql: `PRAGMA cache_size = -${DEFAULT_CACHE_SIZE_KIB}` },
+    ])
 }

@@ -13,6 +13,7 @@ import {
 import { type ProgressListener, processInChunks } from './chunks'
 import {
     buildHistoryDeletes,
+    executeBulkBatch,
     selectAllSessions,
     selectStoredAttemptIds,
 } from '../../local/history'
@@ -149,9 +150,7 @@ export async function importHistory(
                   ...writes,
                   ...(await buildSelectionUpdates(database, history)),
               ]
-    if (statements.length > 0) {
-        await database.executeBatch(statements)
-    }
+    await executeBulkBatch(database, statements)
     const addedCounts = countRecords(addedHistory)
     return {
         addedCounts,
