@@ -3,7 +3,7 @@ import { PaperProvider } from 'react-native-paper'
 import type { Settings } from '../models/settings'
 import { useServices } from '../hooks/use-services'
 import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react'
-import { StatusBar, StyleSheet, View, useColorScheme } from 'react-native'
+import { StyleSheet, View, useColorScheme } from 'react-native'
 import { darkTheme, lightTheme } from '../theme/paper-theme'
 import { resolveLanguage, translators } from '../locales/translators'
 
@@ -33,11 +33,6 @@ export function AppearanceProvider({
         <I18nextProvider
             i18n={translators[resolveLanguage(language, systemLanguageCode)]}>
             <PaperProvider theme={paperTheme}>
-                <StatusBar
-                    barStyle={
-                        paperTheme.dark ? 'light-content' : 'dark-content'
-                    }
-                />
                 <View
                     style={[
                         styles.root,

@@ -27,7 +27,12 @@ export function RootStack(): ReactElement {
 
     return (
         <NavigationContainer theme={navigationTheme}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+                screenOptions={{
+                    headerShown: false,
+                    // React Native's StatusBar relies on UIKit calls that iOS 27 ignores.
+                    statusBarStyle: appTheme.dark ? 'light' : 'dark',
+                }}>
                 <Stack.Screen name="Main" component={MainTabs} />
                 <Stack.Screen
                     name="MicrophoneAccess"

@@ -146,8 +146,8 @@ describe('Info.plist', () => {
         ])
     })
 
-    it('lets StatusBar set the status bar style', () => {
-        expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(false)
+    it('lets the stack navigator set the status bar style', () => {
+        expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true)
     })
 })
 
