@@ -80,6 +80,7 @@ const RESTRICTED_GLOBALS = [
         'Buffer',
         'crypto',
         'structuredClone',
+        'TextDecoder',
         'WebAssembly',
         'document',
         'localStorage',
