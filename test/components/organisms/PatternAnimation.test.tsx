@@ -7,11 +7,6 @@ import { type ComponentProps, Profiler } from 'react'
 import { act, render, screen } from '@testing-library/react-native'
 
 jest.useFakeTimers()
-jest.mock('react-native-reanimated', () => ({
-    __esModule: true,
-    ...jest.requireActual('react-native-reanimated'),
-    useReducedMotion: jest.fn(),
-}))
 
 function renderAnimation(
     props: Partial<ComponentProps<typeof PatternAnimation>> = {},
