@@ -79,6 +79,10 @@ export async function createBrowserServices(
             announceText: text => logEvent(`Announced: ${text}`),
         },
         shareService: browserShareService,
+        systemAppearance: {
+            setTheme: theme =>
+                logEvent(`System controls use the ${theme} theme`),
+        },
         tonePlayer: browserTonePlayer,
         TimePicker: BrowserTimePicker,
     }

@@ -2,7 +2,12 @@ import { I18nextProvider } from 'react-i18next'
 import { PaperProvider } from 'react-native-paper'
 import type { Settings } from '../models/settings'
 import { useServices } from '../hooks/use-services'
-import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react'
+import {
+    type ReactElement,
+    type ReactNode,
+    useEffect,
+    useSyncExternalStore,
+} from 'react'
 import { StyleSheet, View, useColorScheme } from 'react-native'
 import { darkTheme, lightTheme } from '../theme/paper-theme'
 import { resolveLanguage, translators } from '../locales/translators'
@@ -19,7 +24,7 @@ export function AppearanceProvider({
     theme = 'dark',
     children,
 }: AppearanceProviderProps): ReactElement {
-    const { appLifecycle, deviceLocale } = useServices()
+    const { appLifecycle, deviceLocale, systemAppearance } = useServices()
     // The system language has no change event, so it is read again on each return to the foreground.
     const systemLanguageCode = useSyncExternalStore(
         appLifecycle.subscribe,
@@ -28,6 +33,10 @@ export function AppearanceProvider({
     const systemColorScheme = useColorScheme()
     const colorScheme = theme === 'system' ? systemColorScheme : theme
     const paperTheme = colorScheme === 'light' ? lightTheme : darkTheme
+
+    useEffect(() => {
+        systemAppearance.setTheme(theme)
+    }, [systemAppearance, theme])
 
     return (
         <I18nextProvider

@@ -1,4 +1,5 @@
 import type { Database } from './database'
+import type { Settings } from '../models/settings'
 import type { View } from 'react-native'
 import type { ComponentType, RefObject } from 'react'
 
@@ -71,6 +72,11 @@ export interface AppLifecycle {
 export interface ScreenReader {
     isEnabled(): Promise<boolean>
     announceText(text: string): void
+}
+
+export interface SystemAppearance {
+    /** Themes the keyboard, system sheets and Android's navigation bar. */
+    setTheme(theme: Settings['theme']): void
 }
 
 export interface LinkOpener {
@@ -147,6 +153,7 @@ export interface AppServices {
     permissions: Permissions
     screenReader: ScreenReader
     shareService: ShareService
+    systemAppearance: SystemAppearance
     tonePlayer: TonePlayer
     TimePicker: ComponentType<TimePickerProps>
 }

@@ -113,6 +113,7 @@ export async function createFakeServices(overrides = {}) {
             saveFile: jest.fn().mockResolvedValue('saved'),
             deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
         },
+        systemAppearance: { setTheme: jest.fn() },
         tonePlayer: {
             loadTones: jest.fn(),
             playTone: jest.fn(),

@@ -14,6 +14,7 @@ import { keepAwake } from './keep-awake'
 import { linkOpener } from './link-opener'
 import { permissions } from './permissions'
 import { screenReader } from './screen-reader'
+import { systemAppearance } from './system-appearance'
 
 /** Call once per JavaScript runtime: the adapters own the microphone and the database connection. */
 export function createDeviceServices(): AppServices {
@@ -32,6 +33,7 @@ export function createDeviceServices(): AppServices {
         permissions,
         screenReader,
         shareService: createShareService(),
+        systemAppearance,
         tonePlayer: createTonePlayer(),
         TimePicker,
     }
