@@ -101,6 +101,12 @@ test('progress of three months', async ({
 
     await preview.pressControl(t('progress.records.link'))
     await saveScreenshot('progress-records')
+
+    await preview.getText(t('catalogue.cascade-3.name')).click()
+    await scrollToText(preview, t('progress.recentAttempts'))
+    await saveScreenshot('progress-recent-attempts')
+    await scrollToText(preview, t('progress.allProps'))
+    await saveScreenshot('progress-trick-statistics')
 })
 
 test('charts of few points', async ({ page, preview, saveScreenshot }) => {

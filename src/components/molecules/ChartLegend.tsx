@@ -61,14 +61,15 @@ export function ChartLegend({
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     entries: {
         flex: 1,
+        minWidth: '50%',
         flexDirection: 'row',
         flexWrap: 'wrap',
         columnGap: spacing.md,
     },
-    entry: { maxWidth: '100%', flexWrap: 'wrap', columnGap: spacing.xs },
+    entry: { maxWidth: '100%', columnGap: spacing.xs },
     marker: { width: 8, height: 8, borderRadius: radius.pill },
     dateButton: { marginRight: -spacing.xs },
 })

@@ -3,13 +3,13 @@ import { AppPressable } from '../atoms/AppPressable'
 import { AppText } from '../atoms/AppText'
 import { PropIcon } from '../atoms/PropIcon'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
 import type { TrickResults } from '../../models/statistics'
 import { spacing } from '../../theme/metrics'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import { useDayFormatter } from '../../hooks/use-day-formatter'
 import { useOpenSession } from '../../hooks/use-open-session'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 interface PropBestListProps {
     propResults: TrickResults[]
@@ -41,12 +41,12 @@ export function PropBestList({
                     { borderColor: colors.outlineVariant },
                 ]}>
                 <PropIcon propId={propId} color="onSurfaceVariant" size={20} />
-                <AppText style={styles.name}>
-                    {t(`common.props.${propId}`)}
-                </AppText>
-                <AppText preset="caption" color="onSurfaceVariant">
-                    {dateText}
-                </AppText>
+                <View style={styles.texts}>
+                    <AppText>{t(`common.props.${propId}`)}</AppText>
+                    <AppText preset="caption" color="onSurfaceVariant">
+                        {dateText}
+                    </AppText>
+                </View>
                 <AppText
                     preset="smallFigure"
                     align="right"
@@ -71,6 +71,13 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
     },
     divider: { borderTopWidth: 1 },
-    name: { flex: 1 },
+    texts: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+    },
     catches: { minWidth: 36 },
 })

@@ -1,9 +1,11 @@
 import { ChartPlot } from './ChartPlot'
+import { FixedSizeText } from '../atoms/FixedSizeText'
 import type { ProgressSeries } from '../../utils/progress-series'
 import type { ReactElement } from 'react'
 import { createChartLayout } from '../../utils/chart-layout'
 import { maxIndex } from 'd3-array'
 import { useLayoutSize } from '../../hooks/use-layout-size'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 interface ShareCardChartProps {
@@ -12,6 +14,7 @@ interface ShareCardChartProps {
 
 /** A chart that fills the free space of a share card and highlights the best day. */
 export function ShareCardChart({ series }: ShareCardChartProps): ReactElement {
+    const { t } = useTranslation()
     const { width, height, onLayout } = useLayoutSize()
 
     function renderPlot(): ReactElement {
@@ -26,12 +29,25 @@ export function ShareCardChart({ series }: ShareCardChartProps): ReactElement {
     }
 
     return (
-        <View onLayout={onLayout} style={styles.chart}>
-            {width > 0 && renderPlot()}
-        </View>
+        <>
+            <FixedSizeText color="onSurfaceVariant" style={styles.legend}>
+                {`${t('progress.share.legend.unit')}: `}
+                <FixedSizeText
+                    preset="captionStrong"
+                    color="secondary"
+                    style={styles.legend}>
+                    {t('progress.share.legend.best')}
+                </FixedSizeText>
+                {` · ${t('progress.share.legend.average')}`}
+            </FixedSizeText>
+            <View onLayout={onLayout} style={styles.chart}>
+                {width > 0 && renderPlot()}
+            </View>
+        </>
     )
 }
 
 const styles = StyleSheet.create({
+    legend: { fontSize: 12, lineHeight: 20 },
     chart: { flex: 1 },
 })

@@ -1,3 +1,4 @@
+import { AppPressable } from '../atoms/AppPressable'
 import { IconAction } from '../atoms/IconAction'
 import { OutlinedCard } from '../atoms/OutlinedCard'
 import { PropBestList } from '../molecules/PropBestList'
@@ -13,11 +14,13 @@ import { StyleSheet, View } from 'react-native'
 
 interface TrickRecordsCardProps {
     history: TrickHistory
+    onTrickPress: () => void
     onSharePress: () => void
 }
 
 export function TrickRecordsCard({
     history: { trick, overallResults, propResults },
+    onTrickPress,
     onSharePress,
 }: TrickRecordsCardProps): ReactElement {
     const { t } = useTranslation()
@@ -30,27 +33,32 @@ export function TrickRecordsCard({
         t('common.attemptCount', {
             count: sum(dailyResults, result => result.attemptCount),
         }),
-    ]
+    ].filter(Boolean)
 
     return (
         <OutlinedCard hasRows>
-            <TrickHeadingRow
-                trick={trick}
-                name={name}
-                detail={details.filter(Boolean).join(' · ')}>
-                <View style={styles.shareButton}>
-                    <IconAction
-                        icon="share-variant"
-                        accessibilityLabel={`${t('common.share')}: ${name}`}
-                        onPress={onSharePress}
+            <View style={styles.header}>
+                <AppPressable
+                    accessibilityLabel={[name, ...details].join(', ')}
+                    onPress={onTrickPress}
+                    style={styles.column}>
+                    <TrickHeadingRow
+                        trick={trick}
+                        name={name}
+                        detail={details.join(' · ')}
                     />
-                </View>
-            </TrickHeadingRow>
+                </AppPressable>
+                <IconAction
+                    icon="share-variant"
+                    accessibilityLabel={`${t('common.share')}: ${name}`}
+                    onPress={onSharePress}
+                />
+            </View>
             <View style={styles.figures}>
-                <View style={styles.figure}>
+                <View style={styles.column}>
                     <RecordFigure kind="count" attempt={countRecord} />
                 </View>
-                <View style={styles.figure}>
+                <View style={styles.column}>
                     <RecordFigure kind="duration" attempt={durationRecord} />
                 </View>
             </View>
@@ -60,11 +68,15 @@ export function TrickRecordsCard({
 }
 
 const styles = StyleSheet.create({
-    shareButton: { marginRight: -spacing.sm },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginRight: -spacing.sm,
+    },
     figures: {
         flexDirection: 'row',
         gap: spacing.sm,
         paddingBottom: spacing.md,
     },
-    figure: { flex: 1 },
+    column: { flex: 1 },
 })

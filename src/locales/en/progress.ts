@@ -58,7 +58,7 @@ export const progress = {
     recentAttempts: 'Recent attempts',
     records: {
         title: 'Personal records',
-        link: 'All records',
+        link: 'Records',
         emptyTitle: 'No records yet',
         emptyMessage: 'Your first attempt at any trick sets a record.',
     },
@@ -93,6 +93,7 @@ export const progress = {
         catchUnit_one: 'catch',
         catchUnit_other: 'catches',
         inDuration: 'in {{duration}}',
+        legend: { unit: 'Catches', best: 'best of day', average: 'average' },
         firstDay: 'First day',
         best: 'Best',
         practiceDays_one: 'Day trained',

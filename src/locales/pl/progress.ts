@@ -4,7 +4,7 @@ import type { progress as english } from '../en/progress'
 export const progress: PolishMessages<typeof english> = {
     empty: {
         title: 'Brak treningów — zacznij pierwszą sesję',
-        message: 'Tutaj pojawią się Twoja seria, rekordy i wykresy.',
+        message: 'Tutaj pojawią się Twoja seria, rekordy i\u00a0wykresy.',
         action: 'Zacznij trening',
     },
     noAttempts: {
@@ -105,6 +105,11 @@ export const progress: PolishMessages<typeof english> = {
         catchUnit_many: 'złapań',
         catchUnit_other: 'złapania',
         inDuration: 'w {{duration}}',
+        legend: {
+            unit: 'Złapania',
+            best: 'najlepszy wynik dnia',
+            average: 'średnia',
+        },
         firstDay: 'Na początku',
         best: 'Najlepiej',
         practiceDays_one: 'Dzień treningu',

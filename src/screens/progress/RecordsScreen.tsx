@@ -4,6 +4,7 @@ import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
+import type { TrickHistory } from '../../models/statistics'
 import { TrickRecordsCard } from '../../components/organisms/TrickRecordsCard'
 import { spacing } from '../../theme/metrics'
 import { useTranslation } from 'react-i18next'
@@ -35,6 +36,24 @@ export function RecordsScreen({
         )
     }
 
+    function renderCard(history: TrickHistory): ReactElement {
+        const trickId = history.trick.id
+        return (
+            <TrickRecordsCard
+                history={history}
+                onTrickPress={() =>
+                    navigation.navigate('TrickDetail', { trickId })
+                }
+                onSharePress={() =>
+                    navigation.navigate('ShareImage', {
+                        trickId,
+                        card: 'record',
+                    })
+                }
+            />
+        )
+    }
+
     return (
         <ScreenLayout
             title={t('progress.records.title')}
@@ -48,17 +67,7 @@ export function RecordsScreen({
                         initialNumToRender={INITIAL_CARD_COUNT}
                         contentContainerStyle={styles.list}
                         ListEmptyComponent={renderEmptyState()}
-                        renderItem={({ item: history }) => (
-                            <TrickRecordsCard
-                                history={history}
-                                onSharePress={() =>
-                                    navigation.navigate('ShareImage', {
-                                        trickId: history.trick.id,
-                                        card: 'record',
-                                    })
-                                }
-                            />
-                        )}
+                        renderItem={({ item }) => renderCard(item)}
                     />
                 )}
             </QueryView>
