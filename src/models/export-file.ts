@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { type Attempt, attemptResultSchema, endedBySchema } from './attempt'
 import { type Prop, propIdSchema } from './prop'
 import { type Trick, trickFieldsSchema } from './trick'
+import { parseSiteswapInput, resolvePropCount } from './trick-form'
 
 export const EXPORT_FORMAT = 'juggling-history'
 export const EXPORT_VERSION = 1
@@ -12,6 +13,9 @@ export const MAX_FILE_SIZE_MB = 100
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024
 
 const MAX_ID_LENGTH = 100
+
+/** Beyond the level of any 16-bit audio, in either direction. */
+const MAX_LEVEL_DB = 200
 
 /** The years 1900 to 2199: wide enough for a wrong system clock, and bounded for charts. */
 const SUPPORTED_YEAR = /^(19|20|21)/
@@ -26,19 +30,24 @@ function isStorableText(text: string | null): boolean {
     return text === null || !UNSTORABLE_CHARACTER.test(text)
 }
 
-function expandOffset(dateTime: string): string {
-    return dateTime.replace(
-        SHORT_OFFSET,
-        (_match, prefix, minutes = '00') => `${prefix}:${minutes}`,
-    )
+/** Converts to the one form that every engine's `Date.parse` reads. */
+function normalizeDateTime(dateTime: string): string {
+    return dateTime
+        .replace(' ', 'T')
+        .replace(
+            SHORT_OFFSET,
+            (_match, prefix, minutes = '00') => `${prefix}:${minutes}`,
+        )
 }
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH).refine(isStorableText)
 
+const levelSchema = z.number().min(-MAX_LEVEL_DB).max(MAX_LEVEL_DB)
+
 /** Reads ISO 8601 text with an offset as milliseconds since the Unix epoch. */
 const dateTimeSchema = z
     .string()
-    .overwrite(expandOffset)
+    .overwrite(normalizeDateTime)
     .regex(z.regexes.datetime({ offset: true }))
     .regex(SUPPORTED_YEAR)
     .transform(Date.parse)
@@ -66,6 +75,12 @@ export const propRecordSchema = z
         calibrationSchema.extend({
             id: propIdSchema,
             calibrated: z.literal(true),
+            noiseFloorDb: levelSchema,
+            catchThresholdDb: levelSchema,
+            dropThresholdDb: levelSchema,
+            catchBandHz: calibrationSchema.shape.catchBandHz.refine(
+                ([lowHz, highHz]) => lowHz < highHz,
+            ),
             calibratedAt: dateTimeSchema.nullable(),
         }),
     ])
@@ -75,7 +90,7 @@ export const propRecordSchema = z
         calibratedAt: record.calibrated ? record.calibratedAt : null,
     }))
 
-/** `nameKey`, `builtIn` and `hasAnimation` are derived: the values in the file are ignored. */
+/** The fields that the editor derives are derived here too, whatever the file says. */
 export const customTrickRecordSchema = trickFieldsSchema
     .extend({
         id: idSchema,
@@ -88,6 +103,10 @@ export const customTrickRecordSchema = trickFieldsSchema
     .transform((record): Trick => ({
         ...record,
         siteswap: record.siteswap || null,
+        propCount: resolvePropCount(
+            parseSiteswapInput(record.siteswap ?? ''),
+            record.propCount,
+        ),
         nameKey: null,
         builtIn: false,
         hasAnimation: canAnimateSiteswap(record.siteswap),

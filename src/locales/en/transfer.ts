@@ -76,7 +76,8 @@ export const transfer = {
     fieldErrors: {
         missingField: 'is missing a required field.',
         invalidValue: 'has an invalid value.',
-        invalidDate: 'has an impossible or incomplete date.',
+        invalidDate:
+            'has a date that is impossible or not in full ISO 8601 form.',
         invalidNumber: 'has an impossible number.',
         textTooLong: 'has text that is too long.',
         invalidSiteswap: 'has an invalid siteswap.',

@@ -81,7 +81,8 @@ export const transfer: PolishMessages<typeof english> = {
     fieldErrors: {
         missingField: 'nie ma wymaganego pola.',
         invalidValue: 'ma nieprawidłową wartość.',
-        invalidDate: 'ma niemożliwą lub niepełną datę.',
+        invalidDate:
+            'ma datę niemożliwą lub w formacie innym niż pełny ISO 8601.',
         invalidNumber: 'ma liczbę spoza dozwolonego zakresu.',
         textTooLong: 'ma zbyt długi tekst.',
         invalidSiteswap: 'ma nieprawidłowy siteswap.',

@@ -1,7 +1,8 @@
+/** @jest-environment ./test/setup/time-zone-environment.js */
+
 import { createFakeServices } from '../../fakes/fake-services'
 import { createReminders } from '../../../src/services/data/reminders'
 import { seedSession } from '../../helpers/seed-database'
-import { setTimeZone } from '../../helpers/time-zone'
 import { getReminderTimes, seedReminder } from '../../helpers/reminders'
 import {
     loadSettings,

@@ -1,7 +1,8 @@
+/** @jest-environment ./test/setup/time-zone-environment.js */
+
 import { createFakeServices } from '../../../fakes/fake-services'
 import { exportHistory } from '../../../../src/services/data/transfer/export-history'
 import { parseExportFile } from '../../../../src/services/data/transfer/parse-export-file'
-import { setTimeZone } from '../../../helpers/time-zone'
 import {
     buildFileText,
     exportText,

@@ -93,6 +93,7 @@ describe('accepted files', () => {
         '2026-03-28T22:31:00+05:30',
         '2026-03-28T22:31:00+0530',
         '2026-03-28T12:01:00-05',
+        '2026-03-28 17:01:00Z',
         '2026-03-28T17:01:00.000000Z',
     ])('reads the datetime %s', async dateTime => {
         const { history } = await pickChangedFile({
@@ -114,6 +115,14 @@ describe('accepted files', () => {
             nameKey: null,
             hasAnimation: false,
         })
+    })
+
+    it('takes propCount from a valid siteswap', async () => {
+        const { history } = await pickChangedFile({
+            'customTricks.0.propCount': 1,
+        })
+
+        expect(history.customTricks[0].propCount).toBe(4)
     })
 
     it('accepts values at their limits', async () => {
@@ -196,6 +205,8 @@ describe('rejected files', () => {
         ['attempts', 'invalidValue', {}],
         ['props.1.id', 'duplicateId', 'balls'],
         ['props.0.id', 'invalidValue', 'knives'],
+        ['props.0.noiseFloorDb', 'invalidNumber', 1e308],
+        ['props.0.catchBandHz', 'invalidValue', [7000, 1000]],
         ['props.0.dropMinMs', 'invalidNumber', -1],
         ['customTricks.1.id', 'duplicateId', 't1'],
         ['customTricks.0.id', 'builtInId', 'cascade-3'],

@@ -1,3 +1,4 @@
+import { DIFFICULTIES } from '../../../../src/models/trick'
 import { PROP_IDS } from '../../../../src/models/prop'
 import { canAnimateSiteswap } from '../../../../src/siteswap/can-animate'
 import { createFakeServices } from '../../../fakes/fake-services'
@@ -9,6 +10,7 @@ import { pickImportFile } from '../../../../src/services/data/transfer/pick-impo
 import { saveCalibration } from '../../../../src/services/data/props'
 import { translateRejection } from '../../../../src/locales/transfer-messages'
 import { translators } from '../../../../src/locales/translators'
+import { trickFormSchema } from '../../../../src/models/trick-form'
 import {
     buildFileText,
     createTextPicker,
@@ -25,8 +27,9 @@ const timeMsArbitrary = fc.integer({ min: 0, max: Date.UTC(2100, 0) })
 
 const trickArbitrary = fc.record({
     name: textArbitrary.map(text => `"${text}\\`),
-    notes: textArbitrary.map(text => `${text}\n`),
-    siteswap: fc.constantFrom(null, '531', '(4,4)', '[free text]'),
+    notes: textArbitrary.map(text => `${text}\n${text}`),
+    siteswap: fc.constantFrom('', '5 3 1', '(4,4)', '[free text]'),
+    difficulty: fc.constantFrom(...DIFFICULTIES),
     propCount: fc.integer({ min: 1, max: 9 }),
     createdAt: timeMsArbitrary,
     deleted: fc.boolean(),
@@ -65,6 +68,7 @@ async function createSeededServices({ calibratedPropIds, tricks, sessions }) {
     for (const fields of tricks) {
         const trick = await seedCustomTrick(services, {
             ...fields,
+            ...trickFormSchema.parse(fields),
             hasAnimation: canAnimateSiteswap(fields.siteswap),
         })
         trickIds.push(trick.id)
