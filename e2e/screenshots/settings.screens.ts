@@ -115,7 +115,7 @@ test('settings failures', async ({ preview, saveScreenshot }) => {
     await saveScreenshot('settings-permission-refused')
 })
 
-test('export states', async ({ preview, saveScreenshot }) => {
+test('export states', async ({ page, preview, saveScreenshot }) => {
     await preview.runDataAction('Load 3 years of history')
     await pressControls(preview, 'common.tabs.Settings')
     await waitForMessage(preview, 'settings.counting.calibrate')
@@ -136,6 +136,17 @@ test('export states', async ({ preview, saveScreenshot }) => {
     await pressControls(preview, 'transfer.export.save')
     await waitForMessage(preview, 'transfer.export.saved')
     await saveScreenshot('export-saved')
+
+    // The preview writes a file by way of an object URL.
+    await page.evaluate(() => delete URL.createObjectURL)
+    await pressControls(
+        preview,
+        'common.close',
+        'settings.data.export',
+        'transfer.export.save',
+    )
+    await waitForMessage(preview, 'transfer.export.writeFailed')
+    await saveScreenshot('export-write-error')
 })
 
 test('import of rejected files', async ({ page, preview, saveScreenshot }) => {
