@@ -1,52 +1,12 @@
+import { customTrickFactory } from '../../test/factories/history-factories'
 import { formatDate } from '../../src/utils/format-date'
 import { generateSampleHistory } from '../../dev/sample-history'
 import { join } from 'node:path'
 import { test } from './screenshot-fixture'
-import { addDays, getLocalDate } from '../../src/utils/local-dates'
-import {
-    attemptFactory,
-    customTrickFactory,
-    sessionFactory,
-} from '../../test/factories/history-factories'
+import { TODAY, buildHistory, openProgress } from './progress-history'
 
-const TODAY = getLocalDate(Date.now())
 const LONG_NAME =
     'Żonglerka na monocyklu z zamkniętymi oczami, piruetem i przerzutem pod lewą nogą'
-
-/** Builds one attempt for each `[daysAgo, catches]` pair. */
-function buildHistory(results, trickId = 'cascade-3') {
-    const sessions = results.map(([daysAgo]) =>
-        sessionFactory.build({ trickId, localDate: addDays(TODAY, -daysAgo) }),
-    )
-    const attempts = results.map(([, catches], index) =>
-        attemptFactory.build({
-            trickId,
-            sessionId: sessions[index].id,
-            catches,
-            durationMs: catches * 350,
-        }),
-    )
-    return { sessions, attempts }
-}
-
-/** Replaces the stored history, restarts the app and opens the Progress tab. */
-async function openProgress({ page, preview }, history) {
-    const progressTab = preview.getControl(preview.t('common.tabs.Progress'))
-    // The app writes the database file while it starts.
-    await progressTab.waitFor()
-    await page.evaluate(async historyJson => {
-        const { createBrowserDatabase } =
-            await import('/stand-ins/browser-database.ts')
-        const { insertHistory } = await import('/sample-history.ts')
-        const database = await createBrowserDatabase()
-        await database.open()
-        await database.executeBatch([{ sql: 'DELETE FROM sessions' }])
-        await insertHistory(database, JSON.parse(historyJson))
-    }, JSON.stringify(history))
-    await page.reload()
-    await progressTab.click()
-    await preview.getText(preview.t('progress.chart.title')).waitFor()
-}
 
 /** Scrolls the app until `text` is near its top, and keeps the page itself in place. */
 function scrollToText(preview, text) {
@@ -186,6 +146,7 @@ test('lists after the last session is deleted', async ({
         await preview.pressControl(t('common.delete'))
         await preview.getText(t(`progress.${name}.emptyTitle`)).waitFor()
         await saveScreenshot(`progress-${name}-empty`)
+        await preview.pressControl(t('common.back'))
     }
 })
 

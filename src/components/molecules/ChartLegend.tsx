@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     },
     entry: { maxWidth: '100%', columnGap: spacing.xs },
     marker: { width: 8, height: 8, borderRadius: radius.pill },
-    dateButton: { marginRight: -spacing.xs },
+    dateButton: { alignContent: 'center', marginRight: -spacing.xs },
 })
