@@ -141,7 +141,7 @@ test('lists after the last session is deleted', async ({
         await openProgress({ page, preview }, buildHistory([[0, 77]]))
         await preview.pressControl(label)
         await preview.getControl(t('common.back')).waitFor()
-        await preview.getText('77').click()
+        await preview.pressControl(/: 77/)
         await preview.pressControl(t('train.summary.deleteSession.action'))
         await preview.pressControl(t('common.delete'))
         await preview.getText(t(`progress.${name}.emptyTitle`)).waitFor()
