@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native'
 import { formatDate } from '../../utils/format-date'
 import { spacing } from '../../theme/metrics'
 import { translateHistoryCounts } from '../../locales/transfer-messages'
+import { useAnnouncement } from '../../hooks/use-announcement'
 import { useLanguage } from '../../hooks/use-language'
 import { useTranslation } from 'react-i18next'
 import {
@@ -40,6 +41,8 @@ export function ImportPreview({
               storedCounts: translateHistoryCounts(t, storedCounts),
           })
         : t('transfer.import.noHistory')
+    const fileCountsText = translateHistoryCounts(t, countRecords(file.history))
+    useAnnouncement(fileCountsText)
 
     function confirmReplace(): void {
         setIsConfirming(false)
@@ -59,9 +62,7 @@ export function ImportPreview({
                         ),
                     })}
                 />
-                <AppText preset="title">
-                    {translateHistoryCounts(t, countRecords(file.history))}
-                </AppText>
+                <AppText preset="title">{fileCountsText}</AppText>
             </OutlinedCard>
             <RowSection title={t('transfer.import.chooseMode')}>
                 <ActionRow

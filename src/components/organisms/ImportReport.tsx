@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { RowContent } from '../molecules/RowContent'
 import { RowSection } from '../molecules/RowSection'
 import { translateHistoryCounts } from '../../locales/transfer-messages'
+import { useAnnouncement } from '../../hooks/use-announcement'
 import { useTranslation } from 'react-i18next'
 import {
     type HistoryCounts,
@@ -20,6 +21,8 @@ export function ImportReport({
         !hasRecords(addedCounts) && hasRecords(skippedCounts)
             ? 'nothingNew'
             : 'done'
+    const title = t(`transfer.import.${outcome}Title`)
+    useAnnouncement(title)
 
     function formatCounts(counts: HistoryCounts): string {
         return hasRecords(counts)
@@ -31,7 +34,7 @@ export function ImportReport({
         <>
             <MessageView
                 icon="check"
-                title={t(`transfer.import.${outcome}Title`)}
+                title={title}
                 message={t(`transfer.import.${outcome}Message`)}
             />
             <RowSection title={t('transfer.import.result')}>

@@ -1,16 +1,14 @@
 import { AppButton } from '../../components/atoms/AppButton'
-import { FileSummary } from '../../components/molecules/FileSummary'
 import { ImportPreview } from '../../components/organisms/ImportPreview'
 import { ImportReport } from '../../components/organisms/ImportReport'
 import { MessageView } from '../../components/molecules/MessageView'
 import { NoticeBanner } from '../../components/molecules/NoticeBanner'
-import { OutlinedCard } from '../../components/atoms/OutlinedCard'
 import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
+import { RejectedFileView } from '../../components/organisms/RejectedFileView'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
 import { TaskProgress } from '../../components/molecules/TaskProgress'
-import { translateRejection } from '../../locales/transfer-messages'
 import { useHistoryCounts } from '../../hooks/use-history-counts'
 import { useImportFile } from '../../hooks/use-import-file'
 import { useImportHistory } from '../../hooks/use-import-history'
@@ -68,22 +66,7 @@ export function ImportScreen({
             )
         }
         if (file.status === 'rejected') {
-            return (
-                <>
-                    <MessageView
-                        isError
-                        icon="file-alert-outline"
-                        title={t('transfer.import.rejectedTitle')}
-                        message={translateRejection(t, file.rejection)}
-                    />
-                    <OutlinedCard>
-                        <FileSummary
-                            fileName={file.fileName}
-                            detail={t('transfer.import.unchanged')}
-                        />
-                    </OutlinedCard>
-                </>
-            )
+            return <RejectedFileView file={file} />
         }
         return (
             <>

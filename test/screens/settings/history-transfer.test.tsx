@@ -116,6 +116,14 @@ describe('choosing a file', () => {
         expect(screen.getByText(MARKUP)).toBeVisible()
     })
 
+    it('announces a rejection to a screen reader', async () => {
+        await openPreview({ version: 2 })
+
+        expect(services.screenReader.announceText).toHaveBeenCalledWith(
+            expect.stringContaining('from a newer version'),
+        )
+    })
+
     it('keeps the file when the next picker is cancelled', async () => {
         await openPreview()
 
