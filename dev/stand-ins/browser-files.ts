@@ -22,6 +22,14 @@ function downloadFile({ chunks, mimeType, fileName }: OutputFile): void {
     )
 }
 
+/** view-shot captures a view at its own size, whatever the transforms of its ancestors. */
+function removeAncestorTransforms({ parentElement }: HTMLElement): void {
+    if (parentElement) {
+        parentElement.style.transform = 'none'
+        removeAncestorTransforms(parentElement)
+    }
+}
+
 /** Downloads whatever the phone would share or save. */
 export const browserShareService: ShareService = {
     async shareView(viewRef, fileName) {
@@ -33,6 +41,7 @@ export const browserShareService: ShareService = {
             scale: CAPTURE_SCALE,
             backgroundColor: null,
             logging: false,
+            onclone: (_, clone) => removeAncestorTransforms(clone),
         })
         downloadUrl(canvas.toDataURL(), fileName)
     },
