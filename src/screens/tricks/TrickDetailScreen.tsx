@@ -58,7 +58,6 @@ function TrickDetailContent({
                     <AppButton
                         variant="outlined"
                         label={t('tricks.detail.share')}
-                        isDisabled={attemptCount === 0}
                         onPress={shareProgress}
                     />
                     {!trick.deleted && (
