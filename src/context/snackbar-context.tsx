@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from 'react-i18next'
-import { Portal, Snackbar } from 'react-native-paper'
 import {
+    type Dispatch,
     type PropsWithChildren,
     type ReactElement,
+    type SetStateAction,
     createContext,
     useState,
 } from 'react'
+import { Portal, Snackbar } from 'react-native-paper'
 
 export interface SnackbarMessage {
     text: string
@@ -16,7 +18,7 @@ export interface SnackbarMessage {
 }
 
 /** Null hides the current message. */
-export type ShowSnackbar = (message: SnackbarMessage | null) => void
+export type ShowSnackbar = Dispatch<SetStateAction<SnackbarMessage | null>>
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null)
 SnackbarContext.displayName = 'SnackbarContext'

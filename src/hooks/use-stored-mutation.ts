@@ -1,16 +1,16 @@
 import type { AppServices } from '../types/app-services'
-import { Keyboard } from 'react-native'
 import { STORED_DATA_KEY } from './query-keys'
 import { useRef } from 'react'
 import { useReminders } from './use-reminders'
+import { useRetrySnackbar } from './use-retry-snackbar'
 import { useServices } from './use-services'
-import { useSnackbar } from './use-snackbar'
-import { useTranslation } from 'react-i18next'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 
 export interface StoredMutation<Input, Result = void> {
     /** Ignored while a write of this mutation is in progress, so that a double tap writes once. */
     mutate: (input: Input, onSuccess?: (result: Result) => void) => void
+    /** Withdraws the retry of a failed write whose input is obsolete. */
+    cancelRetry: () => void
     isPending: boolean
 }
 
@@ -21,11 +21,10 @@ export interface StoredMutation<Input, Result = void> {
 export function useStoredMutation<Input, Result>(
     writeData: (services: AppServices, input: Input) => Promise<Result>,
 ): StoredMutation<Input, Result> {
-    const { t } = useTranslation()
     const services = useServices()
     const queryClient = useQueryClient()
     const reminders = useReminders()
-    const showSnackbar = useSnackbar()
+    const { offerRetry, cancelRetry } = useRetrySnackbar()
     const isWritingRef = useRef(false)
     const mutation = useMutation({
         mutationFn: (input: Input) => writeData(services, input),
@@ -44,24 +43,12 @@ export function useStoredMutation<Input, Result>(
             return
         }
         isWritingRef.current = true
-        if (mutation.isError) {
-            // The previous failure's retry action would now write a duplicate.
-            showSnackbar(null)
-        }
+        cancelRetry()
         mutation.mutate(input, {
             onSuccess: result => onSuccess?.(result),
-            onError: () => {
-                Keyboard.dismiss()
-                showSnackbar({
-                    text: t('common.writeFailed'),
-                    action: {
-                        label: t('common.retry'),
-                        onPress: () => mutate(input, onSuccess),
-                    },
-                })
-            },
+            onError: () => offerRetry(() => mutate(input, onSuccess)),
         })
     }
 
-    return { mutate, isPending: mutation.isPending }
+    return { mutate, cancelRetry, isPending: mutation.isPending }
 }

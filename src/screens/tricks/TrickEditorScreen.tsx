@@ -8,7 +8,6 @@ import { TrickLoader } from './TrickLoader'
 import { useForm } from 'react-hook-form'
 import { useNavigation } from '@react-navigation/native'
 import { useSaveTrick } from '../../hooks/use-save-trick'
-import { useSnackbar } from '../../hooks/use-snackbar'
 import { useTranslation } from 'react-i18next'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type ReactElement, useEffect, useState } from 'react'
@@ -23,8 +22,7 @@ interface TrickEditorProps {
 function TrickEditor({ trick }: TrickEditorProps): ReactElement {
     const { t } = useTranslation()
     const navigation = useNavigation<StackNavigation>()
-    const showSnackbar = useSnackbar()
-    const saveMutation = useSaveTrick()
+    const { mutate: saveTrick, cancelRetry, isPending } = useSaveTrick()
     const [savedTrickId, setSavedTrickId] = useState<string | null>(null)
     const form = useForm({
         resolver: zodResolver(trickFormSchema),
@@ -37,18 +35,11 @@ function TrickEditor({ trick }: TrickEditorProps): ReactElement {
     const isNewTrick = trick === undefined
     const isSaved = savedTrickId !== null
 
-    // The retry action of a failed save holds the submitted values, which an edit or a discard makes obsolete.
-    useEffect(() => {
-        const hideSnackbar = (): void => showSnackbar(null)
-        const unsubscribe = subscribe({
-            formState: { values: true },
-            callback: hideSnackbar,
-        })
-        return () => {
-            unsubscribe()
-            hideSnackbar()
-        }
-    }, [subscribe, showSnackbar])
+    // The retry of a failed save holds the submitted values, which an edit makes obsolete.
+    useEffect(
+        () => subscribe({ formState: { values: true }, callback: cancelRetry }),
+        [subscribe, cancelRetry],
+    )
 
     // Closing waits for the render that disables DiscardGuard.
     useEffect(() => {
@@ -63,7 +54,7 @@ function TrickEditor({ trick }: TrickEditorProps): ReactElement {
     }, [savedTrickId, isNewTrick, navigation])
 
     const submitForm = handleSubmit(fields =>
-        saveMutation.mutate({ trickId: trick?.id, fields }, setSavedTrickId),
+        saveTrick({ trickId: trick?.id, fields }, setSavedTrickId),
     )
 
     return (
@@ -84,7 +75,7 @@ function TrickEditor({ trick }: TrickEditorProps): ReactElement {
                     />
                     <AppButton
                         label={t('common.save')}
-                        isLoading={saveMutation.isPending || isSaved}
+                        isLoading={isPending || isSaved}
                         onPress={submitForm}
                     />
                 </ButtonRow>

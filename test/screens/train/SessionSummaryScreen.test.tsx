@@ -106,6 +106,21 @@ describe('editing', () => {
         expect(await readSessions(services)).toEqual([])
     })
 
+    it('withdraws the retry of a failed deletion when the screen closes', async () => {
+        await openSummary(10)
+        jest.spyOn(services.database, 'executeBatch').mockRejectedValueOnce(
+            new Error('disk I/O error'),
+        )
+        await pressControl('Delete session')
+        await pressControl('Delete')
+        await pressControl('Cancel')
+        expect(screen.getByLabelText('Try again')).toBeOnTheScreen()
+
+        await pressControl('Done')
+
+        expect(screen.queryByLabelText('Try again')).toBeNull()
+    })
+
     it('returns to Train without a record after the session is deleted', async () => {
         await openSummary(10)
 
