@@ -1,4 +1,5 @@
 import { CalibrationScreen } from '../screens/train/CalibrationScreen'
+import { DoubleTapBlocker } from '../components/atoms/DoubleTapBlocker'
 import { ImportScreen } from '../screens/settings/ImportScreen'
 import { LiveSessionScreen } from '../screens/train/LiveSessionScreen'
 import { MainTabs } from './MainTabs'
@@ -14,9 +15,18 @@ import { TrickEditorScreen } from '../screens/tricks/TrickEditorScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { createNavigationTheme } from '../theme/navigation-theme'
 import { useAppTheme } from '../hooks/use-app-theme'
-import { type ReactElement, useMemo } from 'react'
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
 
 const Stack = createNativeStackNavigator<StackRoutes>()
+
+function renderScreen({ children }: PropsWithChildren): ReactElement {
+    return (
+        <>
+            {children}
+            <DoubleTapBlocker />
+        </>
+    )
+}
 
 export function RootStack(): ReactElement {
     const appTheme = useAppTheme()
@@ -28,6 +38,7 @@ export function RootStack(): ReactElement {
     return (
         <NavigationContainer theme={navigationTheme}>
             <Stack.Navigator
+                screenLayout={renderScreen}
                 screenOptions={{
                     headerShown: false,
                     // React Native's StatusBar relies on UIKit calls that iOS 27 ignores.

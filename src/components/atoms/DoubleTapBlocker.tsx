@@ -1,13 +1,12 @@
-import { Portal } from 'react-native-paper'
 import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-/** Longer than a double tap, and shorter than it takes to read a dialog. */
-const BLOCKING_DURATION_MS = 500
+/** Longer than a double tap, and shorter than it takes to find a control. */
+const BLOCKING_DURATION_MS = 400
 
 /**
- * Covers the screen briefly after it mounts. Rendered after a confirmation dialog, it keeps
- * the second tap of a double tap from pressing a button that appears under the finger.
+ * Covers its parent briefly after it mounts, so that the second tap of a
+ * double tap cannot press a control that has just appeared under the finger.
  */
 export function DoubleTapBlocker(): ReactElement | null {
     const [isBlocking, setIsBlocking] = useState(true)
@@ -21,8 +20,6 @@ export function DoubleTapBlocker(): ReactElement | null {
     }, [])
 
     return isBlocking ? (
-        <Portal>
-            <View collapsable={false} style={StyleSheet.absoluteFill} />
-        </Portal>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
     ) : null
 }

@@ -1,4 +1,5 @@
 import { AppText } from '../atoms/AppText'
+import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import { useTranslation } from 'react-i18next'
 import {
@@ -65,6 +66,7 @@ export function AppDialog({
                             <View style={styles.actions}>{actions}</View>
                         </View>
                     </Modal>
+                    <DoubleTapBlocker />
                 </View>
             </KeyboardAvoidingView>
         </Portal>

@@ -1,6 +1,5 @@
 import { ActionRow } from '../molecules/ActionRow'
 import { ConfirmDialog } from '../molecules/ConfirmDialog'
-import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { ExportDialog } from './ExportDialog'
 import { RowSection } from '../molecules/RowSection'
 import { useDeleteAllData } from '../../hooks/use-delete-all-data'
@@ -59,7 +58,6 @@ export function DataSettings({ onImport }: DataSettingsProps): ReactElement {
                     onCancel={closeDialog}
                 />
             )}
-            {openDialog === 'delete' && <DoubleTapBlocker />}
         </>
     )
 }

@@ -2,7 +2,6 @@ import type { AcceptedFile } from '../../models/import-file'
 import { ActionRow } from '../molecules/ActionRow'
 import { AppText } from '../atoms/AppText'
 import { ConfirmDialog } from '../molecules/ConfirmDialog'
-import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { FileSummary } from '../molecules/FileSummary'
 import { OutlinedCard } from '../atoms/OutlinedCard'
 import { RowSection } from '../molecules/RowSection'
@@ -91,7 +90,6 @@ export function ImportPreview({
                     onCancel={() => setIsConfirming(false)}
                 />
             )}
-            {isConfirming && <DoubleTapBlocker />}
         </>
     )
 }

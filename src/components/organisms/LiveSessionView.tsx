@@ -1,6 +1,7 @@
 import { AppButton } from '../atoms/AppButton'
 import { ButtonRow } from '../molecules/ButtonRow'
 import { ConfirmDialog } from '../molecules/ConfirmDialog'
+import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
 import { LevelMeter } from '../molecules/LevelMeter'
 import { LiveAttemptList } from './LiveAttemptList'
 import { LiveCount } from './LiveCount'
@@ -47,7 +48,7 @@ export function LiveSessionView({ setup }: LiveSessionViewProps): ReactElement {
             label={t('live.paused')}
         />
     )
-    const footer = isListening ? (
+    const buttons = isListening ? (
         <AppButton
             isLarge
             variant="outlined"
@@ -76,7 +77,13 @@ export function LiveSessionView({ setup }: LiveSessionViewProps): ReactElement {
             title={getTrickName(trick, propId)}
             subtitle={`${t(`common.props.${propId}`)} · ${formatDuration(state.elapsedSeconds * 1000)}`}
             actions={statusBadge}
-            footer={footer}>
+            footer={
+                <>
+                    {buttons}
+                    {/* Stop and Resume replace each other. */}
+                    <DoubleTapBlocker key={state.pauseReason} />
+                </>
+            }>
             <View style={styles.content}>
                 <LiveNotice
                     state={state}
