@@ -1,9 +1,9 @@
 import { translators } from '../src/locales/translators'
 import { test as baseTest, expect } from '@playwright/test'
 
-/** What react-native-web prints for libraries written for the phone, and the panel's crash. */
+/** Development notices of react-native-web and Reanimated, and the panel's crash. */
 const EXPECTED_MESSAGE_PATTERN =
-    /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props|Simulated crash/
+    /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props|Reduced motion setting|Simulated crash/
 
 function createPreviewDriver(page, language) {
     const phone = page.locator('#phone')

@@ -1,6 +1,7 @@
 import { createFakeServices } from './fakes/fake-services'
 import { createUnpreparedDatabase } from './fakes/test-database'
 import { screen } from '@testing-library/react-native'
+import { seedSession } from './helpers/seed-database'
 import { pressControl, renderApp, runEvent } from './helpers/render-app'
 
 describe('startup', () => {
@@ -56,6 +57,24 @@ describe('startup', () => {
         await renderApp(services)
 
         expect(screen.getByText('Dropless needs an update')).toBeVisible()
+    })
+})
+
+describe('a crashing screen', () => {
+    it('offers a retry that returns with the history intact', async () => {
+        const services = await createFakeServices()
+        await seedSession(services, {}, [{ catches: 86 }])
+        await renderApp(services)
+        // React logs each error that a boundary catches.
+        console.error.mockImplementation()
+        jest.spyOn(services.appInfo, 'getVersion').mockImplementation(() => {
+            throw new Error('getVersion failed')
+        })
+        await pressControl('Settings')
+
+        await pressControl('Try again')
+
+        expect(screen.getByLabelText('Record: 86')).toBeVisible()
     })
 })
 

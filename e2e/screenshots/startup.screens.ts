@@ -17,3 +17,10 @@ test('startup states', async ({ preview, saveScreenshot }) => {
         .waitFor()
     await saveScreenshot('startup-newer-version')
 })
+
+test('a crashing screen', async ({ preview, saveScreenshot }) => {
+    await preview.clickPanelControl('Crash Settings')
+    await preview.pressControl(preview.t('common.tabs.Settings'))
+    await preview.getText(preview.t('common.failures.crash.title')).waitFor()
+    await saveScreenshot('crash')
+})

@@ -111,6 +111,16 @@ test('built-in trick detail', async ({ page, preview, saveScreenshot }) => {
     await saveScreenshot('tricks-detail-no-attempts')
 })
 
+test.describe('with reduced motion', () => {
+    test.use({ contextOptions: { reducedMotion: 'reduce' } })
+
+    test('still trick detail', async ({ preview, saveScreenshot }) => {
+        await pressTranslatedControl(preview, 'common.tabs.Tricks')
+        await pressTranslatedControl(preview, 'catalogue.tennis.name')
+        await saveScreenshot('tricks-detail-reduced-motion')
+    })
+})
+
 test('custom trick deletion', async ({ preview, saveScreenshot }) => {
     await openSampleTricks(preview)
     await preview.pressControl(SAMPLE_TRICK_NAME)

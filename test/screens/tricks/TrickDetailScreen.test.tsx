@@ -3,6 +3,7 @@ import { PatternAnimation } from '../../../src/components/organisms/PatternAnima
 import { createFakeServices } from '../../fakes/fake-services'
 import { readCustomTricks } from '../../helpers/read-custom-tricks'
 import { screen } from '@testing-library/react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { pressControl, renderApp, runEvent } from '../../helpers/render-app'
 import { seedCustomTrick, seedSession } from '../../helpers/seed-database'
 
@@ -65,6 +66,14 @@ describe('Trick detail', () => {
 })
 
 describe('animation', () => {
+    beforeEach(() => {
+        useReducedMotion.mockReturnValue(false)
+    })
+
+    afterAll(() => {
+        useReducedMotion.mockReturnValue(true)
+    })
+
     it('plays alone, at the chosen speed', async () => {
         await openDetail('Half shower')
 
