@@ -15,7 +15,7 @@ export function translateHistoryCounts(
     counts: HistoryCounts,
 ): string {
     return [
-        t('transfer.sessionCount', { count: counts.sessionCount }),
+        t('common.sessionCount', { count: counts.sessionCount }),
         t('common.attemptCount', { count: counts.attemptCount }),
         t('transfer.customTrickCount', { count: counts.customTrickCount }),
     ]

@@ -1,12 +1,12 @@
 import { AppText } from '../atoms/AppText'
+import type { ReactElement } from 'react'
 import { spacing } from '../../theme/metrics'
-import { useServices } from '../../hooks/use-services'
+import { useAnnouncement } from '../../hooks/use-announcement'
 import { useTranslation } from 'react-i18next'
 import type {
     CalibrationState,
     CalibrationStepName,
 } from '../../models/calibration-state'
-import { type ReactElement, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 interface CalibrationInstructionProps {
@@ -20,7 +20,6 @@ export function CalibrationInstruction({
     failure,
 }: CalibrationInstructionProps): ReactElement {
     const { t } = useTranslation()
-    const { screenReader } = useServices()
     const title = failure
         ? t(`calibration.failures.${failure}.title`)
         : t(`calibration.steps.${stepName}.title`)
@@ -29,9 +28,7 @@ export function CalibrationInstruction({
         : t(`calibration.steps.${stepName}.instruction`)
 
     // The steps advance without a touch, so a screen reader would not notice them. The speech falls in the countdown.
-    useEffect(() => {
-        screenReader.announceText(title)
-    }, [screenReader, title])
+    useAnnouncement(title)
 
     return (
         <View style={styles.instruction}>

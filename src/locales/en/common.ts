@@ -33,6 +33,8 @@ export const common = {
     catchCount_other: '{{count}} catches',
     attemptCount_one: '{{count}} attempt',
     attemptCount_other: '{{count}} attempts',
+    sessionCount_one: '{{count}} session',
+    sessionCount_other: '{{count}} sessions',
     propCount_one: '{{count}} prop',
     propCount_other: '{{count}} props',
     writeFailed:

@@ -67,8 +67,6 @@ export const progress = {
         attempts: 'Attempts',
         catches: 'Catches',
         best: 'Best',
-        sessionCount_one: '{{count}} session',
-        sessionCount_other: '{{count}} sessions',
         emptyTitle: 'No training on this day',
         emptyMessage: 'Pick a marked day in the calendar to see its sessions.',
         emptyAction: 'Back to calendar',

@@ -1,6 +1,4 @@
 export const transfer = {
-    sessionCount_one: '{{count}} session',
-    sessionCount_other: '{{count}} sessions',
     customTrickCount_one: '{{count}} custom trick',
     customTrickCount_other: '{{count}} custom tricks',
     export: {

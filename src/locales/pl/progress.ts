@@ -74,10 +74,6 @@ export const progress: PolishMessages<typeof english> = {
         attempts: 'Próby',
         catches: 'Złapania',
         best: 'Najlepszy wynik',
-        sessionCount_one: '{{count}} sesja',
-        sessionCount_few: '{{count}} sesje',
-        sessionCount_many: '{{count}} sesji',
-        sessionCount_other: '{{count}} sesji',
         emptyTitle: 'Brak treningów tego dnia',
         emptyMessage:
             'Wybierz zaznaczony dzień w kalendarzu, aby zobaczyć jego sesje.',

@@ -2,10 +2,6 @@ import type { PolishMessages } from '../polish-messages'
 import type { transfer as english } from '../en/transfer'
 
 export const transfer: PolishMessages<typeof english> = {
-    sessionCount_one: '{{count}} sesja',
-    sessionCount_few: '{{count}} sesje',
-    sessionCount_many: '{{count}} sesji',
-    sessionCount_other: '{{count}} sesji',
     customTrickCount_one: '{{count}} własny trik',
     customTrickCount_few: '{{count}} własne triki',
     customTrickCount_many: '{{count}} własnych trików',

@@ -72,7 +72,7 @@ export function PracticeDayScreen({
                     ]}
                 />
                 <SectionHeader
-                    title={t('progress.day.sessionCount', {
+                    title={t('common.sessionCount', {
                         count: sessions.length,
                     })}
                     action={

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import { ShareImageEditor } from '../../components/organisms/ShareImageEditor'
 import type { StackScreenProps } from '../../types/navigation'
+import { useTrainTrick } from '../../hooks/use-train-trick'
 import { useTranslation } from 'react-i18next'
 import { useTrickHistory } from '../../hooks/use-trick-history'
-import { useUpdateSettings } from '../../hooks/use-update-settings'
 
 export function ShareImageScreen({
     navigation,
@@ -16,14 +16,8 @@ export function ShareImageScreen({
     const { trickId, card, propId = null } = route.params
     const { t } = useTranslation()
     const historyQuery = useTrickHistory(trickId)
-    const settingsUpdate = useUpdateSettings()
+    const trainTrick = useTrainTrick()
     const isEditorShown = historyQuery.isSuccess && historyQuery.data !== null
-
-    function trainTrick(): void {
-        settingsUpdate.mutate({ selectedTrickId: trickId }, () =>
-            navigation.popTo('Main', { screen: 'Train' }),
-        )
-    }
 
     return (
         <ScreenLayout
@@ -45,7 +39,7 @@ export function ShareImageScreen({
                             message={t('progress.share.emptyMessage')}>
                             <AppButton
                                 label={t('progress.share.emptyAction')}
-                                onPress={trainTrick}
+                                onPress={() => trainTrick(trickId)}
                             />
                         </MessageView>
                     )

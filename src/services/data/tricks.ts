@@ -32,13 +32,6 @@ export interface DeleteTrickRequest {
 }
 
 /** Returns a hidden trick too, and null for one that was deleted with its history. */
-export function loadTrick(
-    { database }: DataServices,
-    trickId: string,
-): Promise<Trick | null> {
-    return selectTrick(database, trickId)
-}
-
 export async function loadTrickDetail(
     { database }: DataServices,
     trickId: string,

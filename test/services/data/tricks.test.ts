@@ -1,8 +1,8 @@
 import { createFakeServices } from '../../fakes/fake-services'
 import { readCustomTricks } from '../../helpers/read-custom-tricks'
+import { selectTrick } from '../../../src/services/local/tricks'
 import {
     deleteTrick,
-    loadTrick,
     loadTrickDetail,
     loadTrickList,
     restoreTrick,
@@ -93,7 +93,7 @@ describe('saveTrick', () => {
             fields: { ...FIELDS, siteswap: null },
         })
 
-        expect(await loadTrick(services, trickId)).toMatchObject({
+        expect(await selectTrick(services.database, trickId)).toMatchObject({
             siteswap: null,
             hasAnimation: false,
         })
@@ -102,7 +102,7 @@ describe('saveTrick', () => {
     it('leaves a built-in trick unchanged', async () => {
         await saveTrick(services, { trickId: 'shower', fields: FIELDS })
 
-        expect(await loadTrick(services, 'shower')).toMatchObject({
+        expect(await selectTrick(services.database, 'shower')).toMatchObject({
             name: 'Shower',
             siteswap: '51',
         })
@@ -173,7 +173,7 @@ describe('deleteTrick', () => {
         it('leaves a built-in trick unchanged', async () => {
             await deleteTrick(services, { trickId: 'box', includesHistory })
 
-            expect(await loadTrick(services, 'box')).toMatchObject({
+            expect(await selectTrick(services.database, 'box')).toMatchObject({
                 deleted: false,
             })
         })

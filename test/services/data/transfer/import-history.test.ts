@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../../fakes/fake-services'
 import { loadProps } from '../../../../src/services/data/props'
-import { loadTrick } from '../../../../src/services/data/tricks'
+import { selectTrick } from '../../../../src/services/local/tricks'
 import {
     buildFileText,
     importText,
@@ -73,7 +73,7 @@ describe.each(['merge', 'replace'])('%s', mode => {
     it('stores names and notes as text', async () => {
         await importText(services, buildFileText(), mode)
 
-        expect(await loadTrick(services, 't1')).toMatchObject({
+        expect(await selectTrick(services.database, 't1')).toMatchObject({
             name: 'Żółty wąż 🤹',
             notes: "Keep the 3s low'); DROP TABLE attempts; --",
         })
