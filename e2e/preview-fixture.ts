@@ -11,9 +11,13 @@ function createPreviewDriver(page, language) {
     // Inactive tabs stay in the page, behind the active one.
     const activeElements = page.locator(':visible:not([aria-hidden="true"] *)')
 
-    /** Clicks a button or checkbox of the panel without scrolling the app out of view. */
+    /** Clicks a button or checkbox of the hidden panel. */
     async function clickPanelControl(label) {
-        const button = panel.getByRole('button', { name: label, exact: true })
+        const button = panel.getByRole('button', {
+            name: label,
+            exact: true,
+            includeHidden: true,
+        })
         await button
             .or(panel.getByLabel(label, { exact: true }))
             .dispatchEvent('click')
@@ -26,12 +30,23 @@ function createPreviewDriver(page, language) {
             .last()
     }
 
+    function waitUntilInteractive() {
+        return page.waitForFunction(
+            () => !document.querySelector('[data-testid="double-tap-blocker"]'),
+        )
+    }
+
     return {
         phone,
         t: translators[language].t,
         clickPanelControl,
         getControl,
-        pressControl: label => getControl(label).click(),
+        waitUntilInteractive,
+        async pressControl(label) {
+            await getControl(label).waitFor()
+            await waitUntilInteractive()
+            await getControl(label).click()
+        },
         getText: text =>
             phone.getByText(text, { exact: true }).and(activeElements).last(),
         /** Runs an action of the panel's Data group and waits until the app has restarted. */
@@ -61,6 +76,8 @@ export const test = baseTest.extend({
         })
         const preview = createPreviewDriver(page, locale === 'pl' ? 'pl' : 'en')
         await page.goto('/')
+        // Without the panel below it, the app cannot be scrolled out of view.
+        await page.addStyleTag({ content: '#panel { display: none }' })
         await preview
             .getControl(preview.t('common.tabs.Settings'))
             .waitFor({ timeout: 90_000 })

@@ -20,6 +20,10 @@ export function DoubleTapBlocker(): ReactElement | null {
     }, [])
 
     return isBlocking ? (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View
+            testID="double-tap-blocker"
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+        />
     ) : null
 }
