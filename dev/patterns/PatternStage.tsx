@@ -1,4 +1,4 @@
-import { PatternAnimation } from '../../src/components/organisms/PatternAnimation'
+import { PatternAnimation } from '../../src/components/organisms/patterns/PatternAnimation'
 import type { PropId } from '../../src/models/prop'
 import type { Trick } from '../../src/models/trick'
 import { Button, StyleSheet, View } from 'react-native'

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
 import type { TrickHistory } from '../../models/statistics'
-import { TrickRecordsCard } from '../../components/organisms/TrickRecordsCard'
+import { TrickRecordsCard } from '../../components/organisms/progress/TrickRecordsCard'
 import { spacing } from '../../theme/metrics'
 import { useTranslation } from 'react-i18next'
-import { useTrickHistories } from '../../hooks/use-trick-histories'
+import { useTrickHistories } from '../../hooks/progress/use-trick-histories'
 import { FlatList, StyleSheet } from 'react-native'
 
 /** Enough cards to fill a tall phone. */

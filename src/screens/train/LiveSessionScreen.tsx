@@ -1,9 +1,9 @@
-import { LiveSessionView } from '../../components/organisms/LiveSessionView'
+import { LiveSessionView } from '../../components/organisms/train/LiveSessionView'
 import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
-import { useLiveSetup } from '../../hooks/use-live-setup'
+import { useLiveSetup } from '../../hooks/train/use-live-setup'
 
 export function LiveSessionScreen({
     navigation,

@@ -1,11 +1,11 @@
 import { AppButton } from '../../components/atoms/AppButton'
-import { LogAttemptButton } from '../../components/organisms/LogAttemptButton'
+import { LogAttemptButton } from '../../components/organisms/train/LogAttemptButton'
 import { MessageView } from '../../components/molecules/MessageView'
 import { NoticeBanner } from '../../components/molecules/NoticeBanner'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
 import { getListeningRoute } from '../../hooks/use-start-listening'
-import { useMicrophonePermission } from '../../hooks/use-microphone-permission'
+import { useMicrophonePermission } from '../../hooks/train/use-microphone-permission'
 import { useTranslation } from 'react-i18next'
 import { type ReactElement, useEffect } from 'react'
 

@@ -1,13 +1,13 @@
 import { AppButton } from '../../components/atoms/AppButton'
-import { DeleteSessionButton } from '../../components/organisms/DeleteSessionButton'
-import { EmptySessionView } from '../../components/organisms/EmptySessionView'
+import { DeleteSessionButton } from '../../components/organisms/train/DeleteSessionButton'
+import { EmptySessionView } from '../../components/organisms/train/EmptySessionView'
 import { MessageView } from '../../components/molecules/MessageView'
 import type { NewRecord } from '../../utils/new-records'
 import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { Session } from '../../models/session'
-import { SessionSummaryList } from '../../components/organisms/SessionSummaryList'
+import { SessionSummaryList } from '../../components/organisms/train/SessionSummaryList'
 import type { StackScreenProps } from '../../types/navigation'
 import { useDayFormatter } from '../../hooks/use-day-formatter'
 import { useTranslation } from 'react-i18next'
@@ -15,7 +15,7 @@ import { useTrickName } from '../../hooks/use-trick-name'
 import {
     type SessionSummary,
     useSessionSummary,
-} from '../../hooks/use-session-summary'
+} from '../../hooks/train/use-session-summary'
 
 export function SessionSummaryScreen({
     navigation,

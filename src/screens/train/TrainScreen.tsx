@@ -1,24 +1,24 @@
 import { AppButton } from '../../components/atoms/AppButton'
-import { LogAttemptButton } from '../../components/organisms/LogAttemptButton'
+import { LogAttemptButton } from '../../components/organisms/train/LogAttemptButton'
 import { MessageView } from '../../components/molecules/MessageView'
 import { OutlinedCard } from '../../components/atoms/OutlinedCard'
-import { PropPicker } from '../../components/molecules/PropPicker'
+import { PropPicker } from '../../components/molecules/train/PropPicker'
 import { QueryView } from '../../components/molecules/QueryView'
 import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
-import { SelectedTrickCard } from '../../components/organisms/SelectedTrickCard'
+import { SelectedTrickCard } from '../../components/organisms/train/SelectedTrickCard'
 import { StatusBadge } from '../../components/atoms/StatusBadge'
 import type { TabScreenProps } from '../../types/navigation'
 import { spacing } from '../../theme/metrics'
 import { useStartListening } from '../../hooks/use-start-listening'
-import { useStreaks } from '../../hooks/use-streaks'
+import { useStreaks } from '../../hooks/train/use-streaks'
 import { useTranslation } from 'react-i18next'
 import { useUpdateSettings } from '../../hooks/use-update-settings'
 import { StyleSheet, View } from 'react-native'
 import {
     type TrainOverview,
     useTrainOverview,
-} from '../../hooks/use-train-overview'
+} from '../../hooks/train/use-train-overview'
 
 export function TrainScreen({
     navigation,

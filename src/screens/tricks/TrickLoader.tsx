@@ -5,7 +5,10 @@ import type { ReactElement } from 'react'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { type TrickDetail, useTrickDetail } from '../../hooks/use-trick-detail'
+import {
+    type TrickDetail,
+    useTrickDetail,
+} from '../../hooks/tricks/use-trick-detail'
 
 interface TrickLoaderProps {
     trickId: string

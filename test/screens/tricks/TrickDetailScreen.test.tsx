@@ -1,5 +1,5 @@
 import { MainTabs } from '../../../src/navigation/MainTabs'
-import { PatternAnimation } from '../../../src/components/organisms/PatternAnimation'
+import { PatternAnimation } from '../../../src/components/organisms/patterns/PatternAnimation'
 import { createFakeServices } from '../../fakes/fake-services'
 import { readCustomTricks } from '../../helpers/read-custom-tricks'
 import { screen } from '@testing-library/react-native'

@@ -1,0 +1,65 @@
+import { AppText } from '../../atoms/AppText'
+import { AttemptRow } from '../../molecules/AttemptRow'
+import { CardSegment } from '../../molecules/CardSegment'
+import type { LiveAttempt } from '../../../models/live-state'
+import { OutlinedCard } from '../../atoms/OutlinedCard'
+import { SectionHeader } from '../../molecules/SectionHeader'
+import { formatDuration } from '../../../utils/format-duration'
+import { max } from 'd3-array'
+import { spacing } from '../../../theme/metrics'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { type ReactElement, memo } from 'react'
+
+interface LiveAttemptListProps {
+    attempts: LiveAttempt[]
+}
+
+function AttemptList({ attempts }: LiveAttemptListProps): ReactElement {
+    const { t } = useTranslation()
+    const bestCatches = max(attempts, attempt => attempt.catches) ?? 0
+
+    return (
+        <View style={styles.container}>
+            <SectionHeader title={t('live.thisSession')} />
+            <FlatList
+                data={[...attempts].reverse()}
+                keyExtractor={(_, index) => String(attempts.length - index)}
+                contentContainerStyle={styles.content}
+                ListEmptyComponent={
+                    <OutlinedCard style={styles.emptyCard}>
+                        <AppText
+                            preset="caption"
+                            color="onSurfaceVariant"
+                            align="center">
+                            {t('live.noAttempts')}
+                        </AppText>
+                    </OutlinedCard>
+                }
+                renderItem={({ item: attempt, index }) => (
+                    <CardSegment index={index} rowCount={attempts.length}>
+                        <AttemptRow
+                            ordinal={attempts.length - index}
+                            catches={attempt.catches}
+                            bestCatches={bestCatches}
+                            detail={formatDuration(attempt.durationMs)}
+                        />
+                    </CardSegment>
+                )}
+            />
+        </View>
+    )
+}
+
+/** Memoized, because its parent renders on every catch. */
+export const LiveAttemptList = memo(AttemptList)
+
+const styles = StyleSheet.create({
+    container: { flex: 1, gap: spacing.sm },
+    content: { flexGrow: 1 },
+    emptyCard: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingVertical: spacing.sm,
+    },
+})
