@@ -1,6 +1,6 @@
 import type { ReminderFailure } from '../services/data/reminders'
 import { RemindersContext } from '../context/reminders-context'
-import { STORED_DATA_KEY } from './query-keys'
+import { invalidateStoredData } from './stored-data-cache'
 import { useEnableReminder } from './use-enable-reminder'
 import { useQueryClient } from '@tanstack/react-query'
 import { useRequiredContext } from './use-required-context'
@@ -20,7 +20,7 @@ export function useReminderSync(): void {
 
     const showFailure = useEffectEvent((failure: ReminderFailure) => {
         if (failure === 'permissionLost') {
-            queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] })
+            invalidateStoredData(queryClient)
             showSnackbar({
                 text: t('settings.reminder.permissionLost'),
                 action: {

@@ -1,4 +1,4 @@
-import { STORED_DATA_KEY } from './query-keys'
+import { STORED_DATA_KEY } from './stored-data-cache'
 import type { Settings } from '../models/settings'
 import { loadSettings } from '../services/data/settings'
 import { prepareDatabase } from '../services/data/prepare-database'

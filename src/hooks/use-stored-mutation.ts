@@ -1,5 +1,5 @@
 import type { AppServices } from '../types/app-services'
-import { STORED_DATA_KEY } from './query-keys'
+import { invalidateStoredData } from './stored-data-cache'
 import { useRef } from 'react'
 import { useReminders } from './use-reminders'
 import { useRetrySnackbar } from './use-retry-snackbar'
@@ -29,8 +29,8 @@ export function useStoredMutation<Input, Result>(
     const mutation = useMutation({
         mutationFn: (input: Input) => writeData(services, input),
         onSuccess: () => {
-            // Not awaited: a screen that deletes its own data must close before it reloads.
-            queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] })
+            // The reload is not awaited: a screen that deletes its own data must close first.
+            invalidateStoredData(queryClient)
             reminders.rebuild()
         },
         onSettled: () => {

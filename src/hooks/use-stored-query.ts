@@ -1,5 +1,5 @@
 import type { AppServices } from '../types/app-services'
-import { STORED_DATA_KEY } from './query-keys'
+import { STORED_DATA_KEY } from './stored-data-cache'
 import { useIsFocused } from '@react-navigation/native'
 import { useServices } from './use-services'
 import {
@@ -9,10 +9,7 @@ import {
     useQuery,
 } from '@tanstack/react-query'
 
-/**
- * Reads stored data for a screen. After a write, a focused screen reloads at once and a covered
- * one when it regains focus. When `queryKey` changes, the previous data stays until the new arrives.
- */
+/** Reads stored data while the screen is focused. During a reload, the screen keeps its previous data. */
 export function useStoredQuery<Data>(
     queryKey: QueryKey,
     loadData: (services: AppServices) => Promise<Data>,

@@ -1,6 +1,6 @@
 import type { LiveAttempt } from '../../models/live-state'
 import type { LiveSetup } from '../../services/data/live-setup'
-import { STORED_DATA_KEY } from '../query-keys'
+import { invalidateStoredData } from '../stored-data-cache'
 import { translateRecordTitle } from '../../locales/record-title'
 import { useQueryClient } from '@tanstack/react-query'
 import { useReminders } from '../use-reminders'
@@ -33,12 +33,7 @@ export function useLiveSession(setup: LiveSetup): LiveSession {
             setup,
             reminders,
             describeAttempt,
-            // Covered screens reload when they regain focus.
-            onSaved: () =>
-                queryClient.invalidateQueries({
-                    queryKey: [STORED_DATA_KEY],
-                    refetchType: 'none',
-                }),
+            onSaved: () => invalidateStoredData(queryClient),
         }),
     )
 
