@@ -31,7 +31,7 @@ export async function selectBestAttemptOfDay(
 ): Promise<DatedAttempt> {
     const [attempt] = await database.query<DatedAttempt>(
         `${SELECT_DATED_ATTEMPTS} AND local_date = ?
-         ORDER BY ${ATTEMPTS_TABLE.columns[field]} DESC, started_at, created_at, attempts.rowid
+         ORDER BY ${ATTEMPTS_TABLE.columns[field]} DESC, ended_at, created_at, attempts.rowid
          LIMIT 1`,
         [trickId, propId, localDate],
     )
@@ -52,7 +52,7 @@ export function selectRecentAttempts(
 ): Promise<DatedAttempt[]> {
     return database.query<DatedAttempt>(
         `${SELECT_DATED_ATTEMPTS} AND local_date >= ?
-         ORDER BY local_date DESC, started_at DESC, created_at DESC, attempts.rowid DESC
+         ORDER BY local_date DESC, ended_at DESC, created_at DESC, attempts.rowid DESC
          LIMIT ?`,
         [trickId, propId, startDate, limit],
     )

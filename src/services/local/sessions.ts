@@ -25,6 +25,18 @@ export async function selectSession(
     return session ?? null
 }
 
+/** Returns the latest `endedAt` of the sessions of `localDate`, or null if there is none. */
+export async function selectLastEndTimeMs(
+    database: Database,
+    localDate: string,
+): Promise<number | null> {
+    const [{ endedAt }] = await database.query<{ endedAt: number | null }>(
+        'SELECT MAX(ended_at) AS endedAt FROM sessions WHERE local_date = ?',
+        [localDate],
+    )
+    return endedAt
+}
+
 /** For a session that is already stored, only `endedAt` changes. */
 export function buildSessionUpserts(sessions: Session[]): SqlStatement[] {
     return buildInserts(

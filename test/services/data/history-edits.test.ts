@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../fakes/fake-services'
 import { logAttempt } from '../../../src/services/data/history-edits'
 import { readSessions } from '../../helpers/read-database'
+import { seedSession } from '../../helpers/seed-database'
 
 describe('logAttempt', () => {
     it.each([
@@ -46,4 +47,22 @@ describe('logAttempt', () => {
             ])
         },
     )
+
+    it('starts a session on its date when the previous one ran past midnight', async () => {
+        const services = await createFakeServices()
+        await seedSession(services, {
+            localDate: '2026-05-14',
+            startedAt: Date.parse('2026-05-14T23:55'),
+        })
+
+        await logAttempt(services, {
+            trickId: 'cascade-3',
+            propId: 'balls',
+            localDate: '2026-05-14',
+            result: { catches: 30, durationMs: 0 },
+        })
+
+        const [, loggedSession] = await readSessions(services)
+        expect(loggedSession.startedAt).toBe(Date.parse('2026-05-14T23:59'))
+    })
 })

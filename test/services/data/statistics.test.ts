@@ -3,7 +3,6 @@ import { createTestDatabase } from '../../fakes/test-database'
 import fc from 'fast-check'
 import { seedSession } from '../../helpers/seed-database'
 import { selectRecordCatchesByTrick } from '../../../src/services/local/records'
-import { sum } from 'd3-array'
 import {
     loadDaySessions,
     loadProgressOverview,
@@ -12,6 +11,7 @@ import {
     loadTrickHistories,
     loadTrickHistory,
 } from '../../../src/services/data/trick-history'
+import { sort, sum } from 'd3-array'
 
 const TODAY = '2026-05-21'
 const WEEK_DATES = ['2026-05-18', TODAY, '2026-05-24']
@@ -60,12 +60,18 @@ async function assertForAnyHistory(checkHistory) {
             sessions.push({ ...session, attempts })
         }
         sessions.sort((first, second) => first.startedAt - second.startedAt)
-        const attempts = sessions.flatMap(({ propId, localDate, ...session }) =>
-            session.attempts.map(attempt => ({
-                ...attempt,
-                propId,
-                localDate,
-            })),
+        const sessionsByEndTime = sort(
+            sessions,
+            session => session.localDate,
+            session => session.endedAt,
+        )
+        const attempts = sessionsByEndTime.flatMap(
+            ({ propId, localDate, ...session }) =>
+                session.attempts.map(attempt => ({
+                    ...attempt,
+                    propId,
+                    localDate,
+                })),
         )
         await checkHistory({ services, sessions, attempts })
     })
