@@ -1,6 +1,7 @@
 import type { Session } from './session'
 import { calibrationSchema } from './calibration'
 import { canAnimateSiteswap } from '../siteswap/can-animate'
+import { isStorableText } from '../utils/storable-text'
 import { z } from 'zod'
 import { type Attempt, attemptResultSchema, endedBySchema } from './attempt'
 import { type Prop, propIdSchema } from './prop'
@@ -23,17 +24,14 @@ const SUPPORTED_YEAR = /^(19|20|21)/
 /** A date and time that ends with an offset written as +02 or +0200. */
 const SHORT_OFFSET = /(:[\d.]+[+-]\d\d)(\d\d)?$/
 
-/** The phone's SQLite cuts text at NUL, and UTF-8 cannot encode an unpaired surrogate. */
-const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u
-
-function isStorableText(text: string | null): boolean {
-    return text === null || !UNSTORABLE_CHARACTER.test(text)
-}
+/** A date and time up to its minutes, where the offset follows them. */
+const TIME_WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/
 
 /** Converts to the one form that every engine's `Date.parse` reads. */
 function normalizeDateTime(dateTime: string): string {
     return dateTime
         .replace(' ', 'T')
+        .replace(TIME_WITHOUT_SECONDS, '$&:00')
         .replace(
             SHORT_OFFSET,
             (_match, prefix, minutes = '00') => `${prefix}:${minutes}`,

@@ -1,9 +1,10 @@
+import { normalizeSiteswap } from '../siteswap/notation'
 import { parseSiteswap } from '../siteswap/parse-siteswap'
+import { removeUnstorableCharacters } from '../utils/storable-text'
 import { z } from 'zod'
 import {
     type SiteswapError,
     type SiteswapValidation,
-    normalizeSiteswap,
     validateSiteswap,
 } from '../siteswap/validate-siteswap'
 import { type TrickFields, trickFieldsSchema } from './trick'
@@ -26,13 +27,8 @@ export type SiteswapInput =
           { status: 'invalid' }
       >)
 
-/** The phone's SQLite binding truncates text at a NUL character. */
-function removeNulCharacters(text: string): string {
-    return text.replaceAll('\0', '')
-}
-
 function normalizeLine(text: string): string {
-    return removeNulCharacters(text)
+    return removeUnstorableCharacters(text)
         .replace(FORMAT_CHARACTERS, '')
         .replace(/\s+/g, ' ')
         .trim()
@@ -85,7 +81,7 @@ export const trickFormSchema = trickFieldsSchema
             .refine(({ status }) => status !== 'invalid'),
         notes: z
             .string()
-            .transform(text => removeNulCharacters(text).trim())
+            .transform(text => removeUnstorableCharacters(text).trim())
             .pipe(fieldSchemas.notes),
     })
     .transform(({ siteswap: siteswapInput, ...fields }): TrickFields => ({

@@ -10,8 +10,6 @@ import {
     parseSupportedPattern,
 } from './supported-pattern'
 
-export { normalizeSiteswap }
-
 export type SiteswapError =
     | { reason: 'empty' }
     | { reason: 'badCharacter'; character: string }

@@ -1,5 +1,7 @@
 import { createFakeServices } from '../../fakes/fake-services'
 import { createSessionRecorder } from '../../../src/services/data/session-recorder'
+import { exportText } from '../../helpers/history-files'
+import { parseExportFile } from '../../../src/services/data/transfer/parse-export-file'
 import { readAttempts, readSessions } from '../../helpers/read-database'
 
 const MINUTE_MS = 60_000
@@ -130,4 +132,28 @@ it('writes an attempt once for concurrent calls', async () => {
     await Promise.all([recorder.writeQueue(), recorder.writeQueue()])
 
     expect(await readAttempts(services)).toHaveLength(1)
+})
+
+it.each([
+    ['durationMs', 25 * 60 * MINUTE_MS, 86_400_000],
+    ['catches', 1_000_001, 1_000_000],
+])(
+    'limits %s of %i to the %i that an import accepts',
+    async (field, value, expectedValue) => {
+        recorder.recordAttempt({ ...RESULT, [field]: value })
+        await recorder.writeQueue()
+
+        const { history } = await parseExportFile(await exportText(services))
+
+        expect(history.attempts[0][field]).toBe(expectedValue)
+    },
+)
+
+it('stores a session that an import accepts after the clock was set back', async () => {
+    recordAttemptAfter(-60)
+    await endSessionAfter(1)
+
+    const { history } = await parseExportFile(await exportText(services))
+
+    expect(history.sessions).toHaveLength(1)
 })

@@ -94,6 +94,9 @@ describe('accepted files', () => {
         '2026-03-28T22:31:00+0530',
         '2026-03-28T12:01:00-05',
         '2026-03-28 17:01:00Z',
+        '2026-03-28T17:01Z',
+        '2026-03-28T22:31+05:30',
+        '2026-03-28T12:01-05',
         '2026-03-28T17:01:00.000000Z',
     ])('reads the datetime %s', async dateTime => {
         const { history } = await pickChangedFile({
