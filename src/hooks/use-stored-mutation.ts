@@ -1,10 +1,10 @@
 import type { AppServices } from '../types/app-services'
 import { invalidateStoredData } from './stored-data-cache'
-import { useRef } from 'react'
+import { useExclusiveMutation } from './use-exclusive-mutation'
+import { useQueryClient } from '@tanstack/react-query'
 import { useReminders } from './use-reminders'
 import { useRetrySnackbar } from './use-retry-snackbar'
 import { useServices } from './use-services'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
 
 export interface StoredMutation<Input, Result = void> {
     /** Ignored while a write of this mutation is in progress, so that a double tap writes once. */
@@ -25,24 +25,16 @@ export function useStoredMutation<Input, Result>(
     const queryClient = useQueryClient()
     const reminders = useReminders()
     const { offerRetry, cancelRetry } = useRetrySnackbar()
-    const isWritingRef = useRef(false)
-    const mutation = useMutation({
+    const mutation = useExclusiveMutation({
         mutationFn: (input: Input) => writeData(services, input),
         onSuccess: () => {
             // The reload is not awaited: a screen that deletes its own data must close first.
             invalidateStoredData(queryClient)
             reminders.rebuild()
         },
-        onSettled: () => {
-            isWritingRef.current = false
-        },
     })
 
     function mutate(input: Input, onSuccess?: (result: Result) => void): void {
-        if (isWritingRef.current) {
-            return
-        }
-        isWritingRef.current = true
         cancelRetry()
         mutation.mutate(input, {
             onSuccess: result => onSuccess?.(result),

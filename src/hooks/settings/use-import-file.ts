@@ -1,8 +1,8 @@
 import type { ImportFile } from '../../models/import-file'
 import { pickImportFile } from '../../services/data/transfer/pick-import-file'
+import { useExclusiveMutation } from '../use-exclusive-mutation'
 import { useServices } from '../use-services'
 import { useState } from 'react'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
 
 interface ImportFileState {
     /** The latest chosen file. Cancelling the picker keeps it. */
@@ -14,28 +14,25 @@ interface ImportFileState {
     progress: number
 }
 
-const mutationKey = ['pickImportFile']
-
 export function useImportFile(): ImportFileState {
     const { filePicker } = useServices()
-    const queryClient = useQueryClient()
     const [file, setFile] = useState<ImportFile | null>(null)
     const [progress, setProgress] = useState(0)
-    const mutation = useMutation({
-        mutationKey,
-        mutationFn: () => pickImportFile(filePicker, setProgress),
+    const mutation = useExclusiveMutation({
+        mutationFn() {
+            setProgress(0)
+            return pickImportFile(filePicker, setProgress)
+        },
         onSuccess: pickedFile =>
             setFile(previousFile => pickedFile ?? previousFile),
         // A bad file is a result, so an error is a defect for the error boundary.
         throwOnError: true,
     })
 
-    function pickFile(): void {
-        if (queryClient.isMutating({ mutationKey }) === 0) {
-            setProgress(0)
-            mutation.mutate()
-        }
+    return {
+        file,
+        pickFile: () => mutation.mutate(),
+        isPending: mutation.isPending,
+        progress,
     }
-
-    return { file, pickFile, isPending: mutation.isPending, progress }
 }

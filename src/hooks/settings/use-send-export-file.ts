@@ -1,10 +1,15 @@
 import type { OutputFile } from '../../types/app-services'
+import { useExclusiveMutation } from '../use-exclusive-mutation'
 import { useServices } from '../use-services'
 import { useSnackbar } from '../use-snackbar'
 import { useTranslation } from 'react-i18next'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
 
 type Destination = 'share' | 'save'
+
+interface SendRequest {
+    file: OutputFile
+    destination: Destination
+}
 
 interface SendExportFile {
     /** Ignored while a system sheet is open. */
@@ -13,23 +18,13 @@ interface SendExportFile {
     isError: boolean
 }
 
-const mutationKey = ['sendExportFile']
-
 /** Opens the system's share or save sheet. `onSent` is not called for a cancelled save. */
 export function useSendExportFile(onSent: () => void): SendExportFile {
     const { t } = useTranslation()
     const { shareService } = useServices()
-    const queryClient = useQueryClient()
     const showSnackbar = useSnackbar()
-    const mutation = useMutation({
-        mutationKey,
-        async mutationFn({
-            file,
-            destination,
-        }: {
-            file: OutputFile
-            destination: Destination
-        }) {
+    const mutation = useExclusiveMutation({
+        async mutationFn({ file, destination }: SendRequest) {
             if (destination === 'share') {
                 await shareService.shareFile(file)
                 onSent()
@@ -41,11 +36,7 @@ export function useSendExportFile(onSent: () => void): SendExportFile {
     })
 
     return {
-        sendFile(file, destination) {
-            if (queryClient.isMutating({ mutationKey }) === 0) {
-                mutation.mutate({ file, destination })
-            }
-        },
+        sendFile: (file, destination) => mutation.mutate({ file, destination }),
         pendingDestination: mutation.isPending
             ? mutation.variables.destination
             : null,
