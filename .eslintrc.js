@@ -1,3 +1,5 @@
+const { builtinModules } = require('node:module')
+
 const NATIVE_LIBRARIES = {
     group: [
         '@react-native-documents/picker',
@@ -53,7 +55,10 @@ function restrictImports(files, ...patterns) {
         rules: {
             'no-restricted-imports': [
                 'error',
-                { patterns: [DEVELOPMENT_CODE, ...patterns] },
+                {
+                    paths: builtinModules,
+                    patterns: [DEVELOPMENT_CODE, ...patterns],
+                },
             ],
         },
     }
@@ -87,7 +92,7 @@ const RESTRICTED_GLOBALS = [
         'navigator',
         'window',
     ].map(name => ({ name, message: NOT_IN_HERMES })),
-    ...['global', 'globalThis'].map(name => ({
+    ...['global', 'globalThis', 'self'].map(name => ({
         name,
         message: 'Name the global directly, so that lint can check it.',
     })),
@@ -103,6 +108,13 @@ const RESTRICTED_PROPERTIES = [
     { object: 'Intl', property: 'RelativeTimeFormat' },
     { object: 'Intl', property: 'Segmenter' },
 ].map(restriction => ({ ...restriction, message: NOT_IN_HERMES }))
+
+const RESTRICTED_SYNTAX = [
+    {
+        selector: 'ImportExpression, CallExpression[callee.name="require"]',
+        message: 'Use an import declaration, so that lint can check it.',
+    },
+]
 
 module.exports = {
     root: true,
@@ -142,8 +154,10 @@ module.exports = {
             rules: {
                 'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
                 'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
+                'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
             },
         },
+        restrictImports(['index.js']),
         restrictLayer(['src/**'], forbidLayers('services/local')),
         restrictLayer(
             ['src/{screens,navigation}/**'],
@@ -154,7 +168,7 @@ module.exports = {
             forbidLayers('screens', 'navigation', 'services'),
         ),
         restrictLayer(
-            ['src/hooks/**'],
+            ['src/{context,hooks}/**'],
             forbidLayers(
                 'screens',
                 'navigation',
@@ -173,9 +187,13 @@ module.exports = {
             forbidLayers(...UI_LAYERS, 'data'),
         ),
         restrictLayer(
-            ['src/{catalogue,detection,models,siteswap,utils}/**'],
+            ['src/{catalogue,detection,locales,models,siteswap,utils}/**'],
             REACT,
             forbidLayers(...UI_LAYERS, 'services', 'theme'),
+        ),
+        restrictLayer(
+            ['src/{theme,types}/**'],
+            forbidLayers(...UI_LAYERS, 'services'),
         ),
         restrictImports(
             ['src/services/device/**'],
