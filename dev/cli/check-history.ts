@@ -1,9 +1,7 @@
+import { createMemoryDatabase } from '../stand-ins/memory-database'
 import { createPathFilePicker } from '../stand-ins/path-file-picker'
-import { createSqlJsDatabase } from '../stand-ins/sql-js-database'
 import { importHistory } from '../../src/services/data/transfer/import-history'
-import initSqlJs from 'sql.js'
 import { pickImportFile } from '../../src/services/data/transfer/pick-import-file'
-import { prepareDatabase } from '../../src/services/data/prepare-database'
 import { resolve } from 'node:path'
 import { translateRejection } from '../../src/locales/transfer-messages'
 import { translators } from '../../src/locales/translators'
@@ -15,8 +13,7 @@ async function checkHistory(path: string): Promise<void> {
         console.error(translateRejection(translators.en.t, file.rejection))
         process.exitCode = 1
     } else if (file) {
-        const database = createSqlJsDatabase(await initSqlJs())
-        await prepareDatabase(database)
+        const database = await createMemoryDatabase()
         const { addedCounts } = await importHistory(
             { database },
             { history: file.history, mode: 'replace' },

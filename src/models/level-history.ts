@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array'
 
-export const LEVEL_SAMPLE_COUNT = 44
+const LEVEL_SAMPLE_COUNT = 44
 
 export interface LevelSample {
     /** 0 to 1. */

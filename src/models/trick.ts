@@ -6,7 +6,7 @@ export const MAX_NAME_LENGTH = 80
 export const MAX_SITESWAP_LENGTH = 200
 export const MAX_NOTES_LENGTH = 2000
 
-export const difficultySchema = z.enum(['beginner', 'intermediate', 'advanced'])
+const difficultySchema = z.enum(['beginner', 'intermediate', 'advanced'])
 
 export const DIFFICULTIES = difficultySchema.options
 

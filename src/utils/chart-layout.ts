@@ -1,4 +1,4 @@
-import { convertFromEpochDay } from './epoch-days'
+import { convertFromEpochDay } from './local-dates'
 import { scaleLinear } from 'd3-scale'
 import type { ProgressSeries, SeriesPoint } from './progress-series'
 import { area, line } from 'd3-shape'

@@ -1,5 +1,5 @@
 import type { DailyResult } from '../models/statistics'
-import { convertToEpochDay } from './epoch-days'
+import { convertToEpochDay } from './local-dates'
 import { maxIndex } from 'd3-array'
 
 export const CHART_RANGES = ['month', 'year', 'all'] as const

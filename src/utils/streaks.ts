@@ -1,4 +1,4 @@
-import { convertToEpochDay } from './epoch-days'
+import { convertToEpochDay } from './local-dates'
 
 export interface Streaks {
     currentDays: number

@@ -1,6 +1,6 @@
 import { FakeTimePicker } from './FakeTimePicker'
+import { createMemoryDatabase } from '../../dev/stand-ins/memory-database'
 import { createScriptedAudioSource } from '../../dev/stand-ins/scripted-audio-source'
-import { createTestDatabase } from './test-database'
 
 /** A Thursday evening in the time zone of the test process. */
 const INITIAL_DATE_TIME = '2026-05-21T18:00'
@@ -93,7 +93,7 @@ export async function createFakeServices(overrides = {}) {
         appLifecycle: createFakeLifecycle(),
         audioSource: createScriptedAudioSource(),
         clock,
-        database: await createTestDatabase(),
+        database: await createMemoryDatabase(),
         deviceLocale: { getLanguageCode: jest.fn(() => 'en') },
         filePicker: {
             pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }),

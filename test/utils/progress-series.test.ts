@@ -1,5 +1,5 @@
 import { buildDailyResults } from '../factories/daily-results'
-import { convertFromEpochDay } from '../../src/utils/epoch-days'
+import { convertFromEpochDay } from '../../src/utils/local-dates'
 import {
     calculateChange,
     createProgressSeries,

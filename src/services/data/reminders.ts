@@ -4,7 +4,7 @@ import { buildReminderNotifications } from './reminder-notifications'
 import { createPendingNotifications } from './pending-notifications'
 import { getLocalDate } from '../../utils/local-dates'
 import { resolveLanguage } from '../../locales/translators'
-import { selectTrainedDatesFrom } from '../local/reminder-dates'
+import { selectPracticeDates } from '../local/practice-days'
 import { loadSettings, updateSettings } from './settings'
 
 /** After `permissionLost` the reminder is off. After `updateFailed` the next rebuild starts over. */
@@ -47,7 +47,7 @@ export function createReminders(services: AppServices): ObservableReminders {
             reportFailure('permissionLost')
             return pendingNotifications.replaceAll([])
         }
-        const trainedDates = await selectTrainedDatesFrom(
+        const practiceDates = await selectPracticeDates(
             database,
             getLocalDate(clock.getTimeMs()),
         )
@@ -59,7 +59,7 @@ export function createReminders(services: AppServices): ObservableReminders {
                     settings.language,
                     deviceLocale.getLanguageCode(),
                 ),
-                skippedDates: [...trainedDates, ...cancelledDates],
+                skippedDates: [...practiceDates, ...cancelledDates],
             }),
         )
     }

@@ -3,12 +3,14 @@ import { SESSIONS_TABLE } from './sessions'
 import type { Session } from '../../models/session'
 import { buildSelect } from './table'
 
-/** Returns each local date that has an attempt, oldest first. A session without one is never stored. */
+/** Returns the dates from `startDate` on that have a session, and so an attempt, oldest first. */
 export async function selectPracticeDates(
     database: Database,
+    startDate = '',
 ): Promise<string[]> {
     const rows = await database.query<{ localDate: string }>(
-        'SELECT DISTINCT local_date AS localDate FROM sessions ORDER BY local_date',
+        'SELECT DISTINCT local_date AS localDate FROM sessions WHERE local_date >= ? ORDER BY local_date',
+        [startDate],
     )
     return rows.map(row => row.localDate)
 }

@@ -1,6 +1,6 @@
 import { ATTEMPTS_TABLE } from './attempts'
-import type { AttemptResult } from '../../models/attempt'
 import type { Database } from '../../types/database'
+import type { RecordMetric } from '../../utils/new-records'
 import type { AttemptFilter, DatedAttempt } from '../../models/statistics'
 
 /** Its parameters are the trick id and the prop id or null. */
@@ -22,16 +22,16 @@ export async function selectRecordCatchesByTrick(
     return new Map(rows.map(row => [row.trickId, row.catches]))
 }
 
-/** Returns the first attempt with the highest `field` on `localDate`, which must have an attempt. */
+/** Returns the first attempt with the highest `metric` on `localDate`, which must have an attempt. */
 export async function selectBestAttemptOfDay(
     database: Database,
     { trickId, propId }: AttemptFilter,
     localDate: string,
-    field: keyof AttemptResult,
+    metric: RecordMetric,
 ): Promise<DatedAttempt> {
     const [attempt] = await database.query<DatedAttempt>(
         `${SELECT_DATED_ATTEMPTS} AND local_date = ?
-         ORDER BY ${ATTEMPTS_TABLE.columns[field]} DESC, ended_at, created_at, attempts.rowid
+         ORDER BY ${ATTEMPTS_TABLE.columns[metric]} DESC, ended_at, created_at, attempts.rowid
          LIMIT 1`,
         [trickId, propId, localDate],
     )

@@ -26,18 +26,6 @@ export function interpolate(
     return start + (end - start) * progress
 }
 
-export function interpolatePoint(
-    start: Point,
-    end: Point,
-    progress: number,
-): Point {
-    'worklet'
-    return {
-        x: interpolate(start.x, end.x, progress),
-        y: interpolate(start.y, end.y, progress),
-    }
-}
-
 export function getDistance(start: Point, end: Point): number {
     'worklet'
     return Math.hypot(end.x - start.x, end.y - start.y)

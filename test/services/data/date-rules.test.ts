@@ -1,6 +1,6 @@
 /** @jest-environment ./test/setup/time-zone-environment.js */
 
-import { convertFromEpochDay } from '../../../src/utils/epoch-days'
+import { convertFromEpochDay } from '../../../src/utils/local-dates'
 import { createFakeServices } from '../../fakes/fake-services'
 import { createProgressSeries } from '../../../src/utils/progress-series'
 import { createSessionRecorder } from '../../../src/services/data/session-recorder'

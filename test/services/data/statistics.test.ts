@@ -1,5 +1,5 @@
 import { PROP_IDS } from '../../../src/models/prop'
-import { createTestDatabase } from '../../fakes/test-database'
+import { createMemoryDatabase } from '../../../dev/stand-ins/memory-database'
 import fc from 'fast-check'
 import { seedSession } from '../../helpers/seed-database'
 import { selectRecordCatchesByTrick } from '../../../src/services/local/records'
@@ -40,7 +40,7 @@ const historyArbitrary = fc.uniqueArray(
 
 /** Calls `checkHistory` with the stored sessions and attempts of random histories, oldest first. */
 async function assertForAnyHistory(checkHistory) {
-    const services = { database: await createTestDatabase() }
+    const services = { database: await createMemoryDatabase() }
     const property = fc.asyncProperty(historyArbitrary, async history => {
         await services.database.executeBatch([{ sql: 'DELETE FROM sessions' }])
         const sessions = []

@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../fakes/fake-services'
-import { createTestDatabase } from '../../../fakes/test-database'
+import { createMemoryDatabase } from '../../../../dev/stand-ins/memory-database'
 import { prepareDatabase } from '../../../../src/services/data/prepare-database'
 import { restoreVersion1Database } from '../../../helpers/restore-database'
 import {
@@ -40,6 +40,6 @@ it('migrates a version 1 database to the schema of a fresh install', async () =>
     await prepareDatabase(database)
 
     expect(await readSchema(database)).toEqual(
-        await readSchema(await createTestDatabase()),
+        await readSchema(await createMemoryDatabase()),
     )
 })
