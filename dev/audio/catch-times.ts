@@ -73,7 +73,10 @@ export function generateCatchTimes(
         for (const { value, targetHand } of throwsByBeat[
             beat % throwsByBeat.length
         ]) {
-            if (beat + value >= maxValue) {
+            if (
+                Math.round(beat + getFlightBeats(value) + DWELL_BEATS) >=
+                maxValue
+            ) {
                 const offsetMs = targetHand === 'left' ? handOffsetMs : 0
                 catches.push({
                     timeMs:

@@ -50,6 +50,7 @@ const BOUNCE_LOSS_DB = 3
 /** Long enough for the bounces to end and for the counter to confirm the drop. */
 const DROP_DURATION_MS = 1600
 const DROP_INTERVAL_MS = 3000
+export const TAP_ECHO_DELAY_MS = 80
 
 /** Places `impacts` in the noise of a quiet room. */
 export function generateImpacts(
@@ -155,9 +156,9 @@ export function generateDrops({
     })
 }
 
-/** Three frames in which the microphone hears the phone's haptic tap, 80 ms in. */
+/** Three frames in which the microphone hears the phone's haptic tap, after `TAP_ECHO_DELAY_MS`. */
 export function generateTapEcho(): Int16Array {
-    return generateImpacts([{ model: HAPTIC_TAP, timeMs: 80 }], {
+    return generateImpacts([{ model: HAPTIC_TAP, timeMs: TAP_ECHO_DELAY_MS }], {
         durationMs: 192,
     })
 }

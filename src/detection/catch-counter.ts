@@ -57,10 +57,13 @@ export function createCatchCounter({
         currentTimeMs = timeMs
 
         const sound = onset && classifier.classifyOnset(onset, noiseFloorPowers)
+        // An attempt that ended before the sound must not receive it.
+        const endedAttempt = attemptTracker.advanceTime(
+            sound?.timeMs ?? timeMs - LOOKAHEAD_MS,
+        )
         if (sound && sound.timeMs >= muteEndMs) {
             attemptTracker.addSound(sound)
         }
-        const endedAttempt = attemptTracker.advanceTime(timeMs - LOOKAHEAD_MS)
         return {
             timeMs,
             level,

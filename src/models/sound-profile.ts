@@ -12,6 +12,7 @@ const soundTemplateSchema = z.object({
     bandLevelsDb: z.array(decibelsSchema).length(BAND_COUNT),
     riseDb: decibelsSchema,
     decayDb: decibelsSchema,
+    crestDb: decibelsSchema,
     tonalityDb: decibelsSchema,
 })
 

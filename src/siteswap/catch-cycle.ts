@@ -1,4 +1,5 @@
 import { parseSupportedPattern } from './supported-pattern'
+import { sum } from 'd3-array'
 import { type Pattern, isHeldThrow } from './pattern'
 
 export interface CatchSound {
@@ -13,6 +14,9 @@ export interface CatchSound {
 /** The sounds that repeat while a trick is juggled with one particular timing. */
 export interface CatchCycle {
     sounds: CatchSound[]
+    meanIntervalBeats: number
+    longestIntervalBeats: number
+    /** The range of tempos at which the highest throw has a plausible height. */
     minBeatMs: number
     maxBeatMs: number
 }
@@ -30,8 +34,10 @@ interface Landing {
 }
 
 /** One catch a beat at any tempo: a trick without a siteswap, or not the selected trick. */
-const EVEN_CYCLE: CatchCycle = {
+export const EVEN_CYCLE: CatchCycle = {
     sounds: [{ intervalBeats: 1, catchCount: 1, isQuiet: false }],
+    meanIntervalBeats: 1,
+    longestIntervalBeats: 1,
     minBeatMs: 160,
     maxBeatMs: 800,
 }
@@ -152,8 +158,11 @@ export function createCatchCycles(siteswap: string | null): CatchCycle[] {
         const sounds = removeRepetitions(groupIntoSounds(landings, pattern))
         if (sounds.length > 0 && sounds.length <= MAX_SOUND_COUNT) {
             const maxValue = Math.max(...landings.map(({ value }) => value))
+            const intervals = sounds.map(sound => sound.intervalBeats)
             cyclesByKey.set(JSON.stringify(sounds), {
                 sounds,
+                meanIntervalBeats: sum(intervals) / intervals.length,
+                longestIntervalBeats: Math.max(...intervals),
                 minBeatMs: calculateBeatMs(maxValue, MIN_HEIGHT_M),
                 maxBeatMs: calculateBeatMs(
                     maxValue,

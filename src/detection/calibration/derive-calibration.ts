@@ -51,7 +51,7 @@ function deriveDropLimits(
     catchBandHz: FrequencyRange,
 ): typeof NO_DROP_LIMITS {
     const levelsDb = onsets.map(onset =>
-        calculateLevelDb(onset.attackPowers, catchBandHz),
+        calculateLevelDb(onset.peakPowers, catchBandHz),
     )
     const durationsMs = onsets.map(onset => onset.durationMs)
     return {

@@ -32,7 +32,7 @@ export function createDropStep(
     catches: CatchMeasurement,
 ): CalibrationStep<DropMeasurement> {
     const getLevelDb = (onset: Onset): number =>
-        calculateLevelDb(onset.attackPowers)
+        calculateLevelDb(onset.peakPowers)
     const minLevelDb =
         calculateMedian(catches.onsets.map(getLevelDb)) - MAX_BELOW_CATCHES_DB
 

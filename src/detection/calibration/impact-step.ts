@@ -10,10 +10,10 @@ import {
     createCalibrationStep,
 } from './calibration-step'
 
-/** The least level over the room's noise. Lower accepts rooms in which counts are unreliable. */
-const MIN_AUDIBLE_DB = 6.5
+/** The least level of an impact over the room's noise. Higher misses the soft catches of a usable run. */
+const MIN_AUDIBLE_DB = 4.5
 /** The least rise of an impact. Steady noise fluctuates by up to 3 dB. */
-const MIN_IMPACT_RISE_DB = 4
+const MIN_IMPACT_RISE_DB = 3.5
 /** The wait for the first impact: long enough to pick up the props. */
 const START_TIMEOUT_MS = 12_000
 /** The silence that ends a step whose target is reached. Shorter lets its last sounds into the next step. */

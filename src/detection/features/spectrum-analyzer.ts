@@ -29,6 +29,8 @@ export interface Spectrum {
     bandPowers: BandPowers
     /** The power of every FFT bin inside a band, from low to high. */
     binPowers: number[]
+    /** The later half of the window. */
+    hopSamples: Int16Array
 }
 
 export interface SpectrumAnalyzer {
@@ -37,7 +39,7 @@ export interface SpectrumAnalyzer {
 }
 
 /** `complexBins` alternates real and imaginary parts. */
-function groupBins(complexBins: number[]): Spectrum {
+function groupBins(complexBins: number[]): Omit<Spectrum, 'hopSamples'> {
     const binPowers: number[] = []
     const bandPowers = BAND_BINS.map(({ startBin, endBin }) => {
         let bandPower = 0
@@ -76,7 +78,13 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
                     samples[offset + index] * HANN_WINDOW[index]
             }
             fft.realTransform(complexBins, windowedSamples)
-            spectra.push(groupBins(complexBins))
+            spectra.push({
+                ...groupBins(complexBins),
+                hopSamples: samples.slice(
+                    offset + HOP_SIZE,
+                    offset + WINDOW_SIZE,
+                ),
+            })
         }
         return spectra
     }

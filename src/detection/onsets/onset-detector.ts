@@ -25,7 +25,7 @@ export interface OnsetDetector {
 export function createOnsetDetector(): OnsetDetector {
     const spectra: Spectrum[] = []
     // Parallel to `spectra`, but shorter, because a rise needs the hops after it.
-    const risesDb = new Array<number>(HISTORY_LENGTH - RISE_HOPS[1]).fill(0)
+    const risesDb = new Array<number>(CANDIDATE_INDEX).fill(0)
     let hopCount = 0
     let previousOnsetMs = -Infinity
 
@@ -37,10 +37,12 @@ export function createOnsetDetector(): OnsetDetector {
     function detectOnset(spectrum: Spectrum): Onset | null {
         hopCount++
         spectra.push(spectrum)
+        if (spectra.length === risesDb.length + RISE_HOPS[1]) {
+            risesDb.push(measureRiseDb(spectra, risesDb.length))
+        }
         if (spectra.length < HISTORY_LENGTH) {
             return null
         }
-        risesDb.push(measureRiseDb(spectra, risesDb.length))
 
         const timeMs = (hopCount - LOOKAHEAD_HOPS) * HOP_MS
         let onset: Onset | null = null

@@ -1,5 +1,7 @@
 import type { Calibration } from '../../models/calibration'
+import { MIN_LEVEL_DB } from '../decibels'
 import { clampValue } from '../statistics'
+import { getTemplatePowers } from './sound-template'
 import {
     BANDS_HZ,
     type FrequencyRange,
@@ -7,15 +9,26 @@ import {
     calculateLevelDb,
     hasOverlap,
 } from '../features/frequency-bands'
-import { MIN_LEVEL_DB, convertToPower } from '../decibels'
 import type { SoundProfile, SoundTemplate } from '../../models/sound-profile'
 
-/** Relative band levels that are typical of recorded balls. */
-const CATCH_SHAPE_DB = [-3, -3, -4, 0, 0, 0, 0, -1]
-const DROP_SHAPE_DB = [12, 4, -2, 0, -2, -1, -3, -9]
+// Typical of recorded balls. The band levels are relative until a threshold sets their gain.
+const GENERIC_CATCH: SoundTemplate = {
+    bandLevelsDb: [-3, -3, -4, 0, 0, 0, 0, 1],
+    riseDb: 20,
+    decayDb: 9,
+    crestDb: 13,
+    tonalityDb: 3,
+}
+const GENERIC_DROP: SoundTemplate = {
+    bandLevelsDb: [14, 4, -2, 0, -3, -2, -3, -6],
+    riseDb: 20,
+    decayDb: 17,
+    crestDb: 16,
+    tonalityDb: 4,
+}
 
 /** How far a typical sound is assumed to exceed its threshold. More rejects more noise and more soft catches. */
-const THRESHOLD_HEADROOM_DB = 10
+const THRESHOLD_HEADROOM_DB = 12
 
 /** An imported `catchBandHz` may cover none of the detector's bands. */
 export function getUsableCatchBand({
@@ -28,8 +41,8 @@ export function getUsableCatchBand({
 
 /** Derives a profile for a calibration that was imported without one. */
 export function createGenericProfile(calibration: Calibration): SoundProfile {
-    function createTemplate(
-        shapeDb: number[],
+    function scaleTemplate(
+        template: SoundTemplate,
         thresholdDb: number,
     ): SoundTemplate {
         const levelDb = clampValue(
@@ -40,19 +53,17 @@ export function createGenericProfile(calibration: Calibration): SoundProfile {
         const gainDb =
             levelDb -
             calculateLevelDb(
-                shapeDb.map(convertToPower),
+                getTemplatePowers(template),
                 getUsableCatchBand(calibration),
             )
         return {
-            bandLevelsDb: shapeDb.map(bandDb => bandDb + gainDb),
-            riseDb: 18,
-            decayDb: 8,
-            tonalityDb: 3,
+            ...template,
+            bandLevelsDb: template.bandLevelsDb.map(bandDb => bandDb + gainDb),
         }
     }
 
     return {
-        catch: createTemplate(CATCH_SHAPE_DB, calibration.catchThresholdDb),
-        drop: createTemplate(DROP_SHAPE_DB, calibration.dropThresholdDb),
+        catch: scaleTemplate(GENERIC_CATCH, calibration.catchThresholdDb),
+        drop: scaleTemplate(GENERIC_DROP, calibration.dropThresholdDb),
     }
 }

@@ -26,6 +26,7 @@ export function createSoundTemplate(onsets: Onset[]): SoundTemplate {
         ),
         riseDb: calculateMedian(onsets.map(onset => onset.riseDb)),
         decayDb: calculateMedian(onsets.map(onset => onset.decayDb)),
+        crestDb: calculateMedian(onsets.map(onset => onset.crestDb)),
         tonalityDb: calculateMedian(onsets.map(onset => onset.tonalityDb)),
     }
 }

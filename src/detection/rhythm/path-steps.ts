@@ -1,148 +1,188 @@
-import type { CatchCycle } from '../../siteswap/catch-cycle'
 import { clampValue } from '../statistics'
-import {
-    type CatchPath,
-    type Rhythm,
-    STEADY_SOUND_COUNT,
-    type Step,
-} from './catch-path'
+import { type CatchCycle, EVEN_CYCLE } from '../../siteswap/catch-cycle'
+import type { CatchPath, PathStep, Rhythm } from './catch-path'
 
-const RHYTHM_BONUS = 1.5
-const TIMING_TOLERANCE_BEATS = 0.25
-const TIMING_W = 2
-const SILENT_PENALTY = 4
-const QUIET_PENALTY = 1.2
-const MAX_SILENT = 2
-const LEAVE_PENALTY = 3
-const FIRST_PENALTY = 2
-const REENTER_PENALTY = 1
-const LEAVE_COUNT = 2
-const UNEVEN_PENALTY = 1
-const ENTER_PENALTY = 0.5
-const CYCLE_PENALTY = 0.05
-const TEMPO_RATE = 0.25
-const PHASE_RATE = 1
+// Scores and penalties are in the points of `Sound.catchScore`.
+/** A sound exactly on time. Higher keeps fainter catches, and the throws before a run. */
+const ON_TIME_SCORE = 1.5
+/** Higher rejects more off-beat sounds, and more of a beginner's catches. */
+const TIMING_WEIGHT = 2
+/** A catch that was not heard. Lower bridges more gaps, and counts hesitations as catches. */
+const SILENT_CATCH_PENALTY = 5
+/** The same for a low throw. Lower credits the selected trick's quiet catches to other tricks. */
+const SILENT_QUIET_CATCH_PENALTY = 0.5
+/** Higher keeps more stray sounds out of a run, and loses more off-beat last catches. */
+const LEAVE_RHYTHM_PENALTY = 4.5
+/** Any two sounds fit some tempo. Higher keeps more stray sounds from starting a run. */
+const ENTER_RHYTHM_PENALTY = 0.75
+/** A catch with no rhythm. Higher rejects more noise, and more slow catches. */
+const UNEVEN_CATCH_PENALTY = 1.75
+/** Each sound that is not read as the selected trick. Higher forces the trick on other patterns. */
+const OTHER_TRICK_PENALTY = 0.15
+
+// Timing errors are shares of the cycle's mean interval.
+/** The error of a catch that is still steady. Wider suits beginners and admits more noise. */
+const STEADY_TIMING_ERROR = 0.25
+/** Beyond this error a sound is nearer to another beat. */
+const MAX_TIMING_ERROR = 0.6
+/** The share of a timing error that changes the tempo. Higher follows drift faster, and jitter too. */
+const TEMPO_ADAPTATION = 0.25
+
+/** More in a row would turn a pause into catches. */
+const MAX_SILENT_SOUND_COUNT = 2
+/** A rhythm predicts silent catches only after this many sounds. */
+const ESTABLISHED_SOUND_COUNT = 3
+/** Sounds closer than this are two hands landing together, or one fumbled catch. */
 const MAX_PAIR_SPREAD_MS = 150
-const MIN_UNEVEN_MS = 150
 
-function followRhythm(path: CatchPath, rhythm: Rhythm, timeMs: number): Step[] {
-    const { cycle, cycleIndex, beatMs } = rhythm
-    const elapsedBeats = (timeMs - rhythm.soundMs) / beatMs
-    const steps: Step[] = []
+function getCyclePenalty(cycle: CatchCycle): number {
+    return cycle === EVEN_CYCLE ? OTHER_TRICK_PENALTY : 0
+}
+
+/** The logarithm keeps one badly timed catch from outweighing a long run. */
+function scoreTiming(timingError: number): number {
+    return (
+        ON_TIME_SCORE -
+        TIMING_WEIGHT * Math.log1p((timingError / STEADY_TIMING_ERROR) ** 2)
+    )
+}
+
+/** The sound is the next of the cycle, or the next after one or two silent ones. */
+function listRhythmSteps(
+    path: CatchPath,
+    rhythm: Rhythm,
+    timeMs: number,
+): PathStep[] {
+    const { cycle } = rhythm
+    const elapsedBeats = (timeMs - rhythm.soundTimeMs) / rhythm.beatMs
+    // A tempo that rests on few intervals is itself uncertain.
+    const tempoVariance = 1 + 1 / (rhythm.soundCount - 1)
+    const steps: PathStep[] = []
     let expectedBeats = 0
-    let catchCount = 0
-    const meanBeats =
-        cycle.sounds.reduce((a, s) => a + s.intervalBeats, 0) /
-        cycle.sounds.length
-    let score = path.score + RHYTHM_BONUS - CYCLE_PENALTY * cycleIndex
-    for (let silentCount = 0; silentCount <= MAX_SILENT; silentCount++) {
-        const soundIndex =
-            (rhythm.soundIndex + silentCount + 1) % cycle.sounds.length
-        const sound = cycle.sounds[soundIndex]
-        expectedBeats += sound.intervalBeats
-        catchCount += sound.catchCount
+    let addedCatchCount = 0
+    let penalty = getCyclePenalty(cycle)
+
+    for (let offset = 1; offset <= MAX_SILENT_SOUND_COUNT + 1; offset++) {
+        const soundIndex = (rhythm.soundIndex + offset) % cycle.sounds.length
+        const { intervalBeats, catchCount, isQuiet } = cycle.sounds[soundIndex]
+        expectedBeats += intervalBeats
+        addedCatchCount += catchCount
+
+        // The errors of successive intervals add up like a random walk, hence the square root.
+        const spanBeats = Math.max(expectedBeats, cycle.meanIntervalBeats)
         const errorBeats = elapsedBeats - expectedBeats
-        const error =
-            errorBeats /
-            Math.sqrt(meanBeats * Math.max(meanBeats, expectedBeats))
-        if (Math.abs(error) < 0.6) {
+        const timingError =
+            Math.abs(errorBeats) /
+            Math.sqrt(spanBeats * cycle.meanIntervalBeats * tempoVariance)
+        if (timingError < MAX_TIMING_ERROR) {
+            const beatMs = clampValue(
+                rhythm.beatMs *
+                    (1 + (TEMPO_ADAPTATION * errorBeats) / spanBeats),
+                cycle.minBeatMs,
+                cycle.maxBeatMs,
+            )
             steps.push({
                 path,
-                catchCount,
-                score:
-                    score -
-                    TIMING_W *
-                        Math.log1p((error / TIMING_TOLERANCE_BEATS) ** 2),
+                addedCatchCount,
+                timingScore: scoreTiming(timingError) - penalty,
                 rhythm: {
                     cycle,
-                    cycleIndex,
                     soundIndex,
+                    soundTimeMs: timeMs,
+                    beatMs,
                     soundCount: rhythm.soundCount + 1,
-                    soundMs: timeMs - (1 - PHASE_RATE) * errorBeats * beatMs,
-                    beatMs: clampValue(
-                        beatMs *
-                            (1 +
-                                (TEMPO_RATE * errorBeats) /
-                                    Math.max(1, expectedBeats)),
-                        cycle.minBeatMs,
-                        cycle.maxBeatMs,
-                    ),
                 },
+                longestIntervalMs: beatMs * cycle.longestIntervalBeats,
             })
         }
-        if (!sound.isQuiet && rhythm.soundCount < STEADY_SOUND_COUNT) {
+        if (!isQuiet && rhythm.soundCount < ESTABLISHED_SOUND_COUNT) {
             break
         }
-        score -= sound.isQuiet ? QUIET_PENALTY : SILENT_PENALTY
-    }
-    if (
-        cycle.sounds[rhythm.soundIndex].catchCount > 1 &&
-        timeMs - rhythm.soundMs <= MAX_PAIR_SPREAD_MS
-    ) {
-        steps.push({
-            path,
-            catchCount: 0,
-            score: path.score + RHYTHM_BONUS,
-            rhythm,
-        })
+        penalty += isQuiet ? SILENT_QUIET_CATCH_PENALTY : SILENT_CATCH_PENALTY
     }
     return steps
 }
 
-function enterRhythm(
+/** The path's last sound and this one are consecutive anywhere in `cycle`, if the tempo is plausible. */
+function listEntrySteps(
     path: CatchPath,
-    cycles: CatchCycle[],
+    cycle: CatchCycle,
     timeMs: number,
-): Step[] {
-    return cycles.flatMap((cycle, cycleIndex) =>
-        cycle.sounds.flatMap((previousSound, previousIndex) => {
-            const soundIndex = (previousIndex + 1) % cycle.sounds.length
-            const sound = cycle.sounds[soundIndex]
-            const beatMs = (timeMs - path.endMs) / sound.intervalBeats
-            if (beatMs < cycle.minBeatMs || beatMs > cycle.maxBeatMs) {
-                return []
-            }
-            return {
-                path,
-                score:
-                    path.score -
-                    (path.soundCount > 1 ? REENTER_PENALTY : ENTER_PENALTY) -
-                    CYCLE_PENALTY * cycleIndex,
-                catchCount: previousSound.catchCount - 1 + sound.catchCount,
-                rhythm: {
-                    cycle,
-                    cycleIndex,
-                    soundIndex,
-                    beatMs,
-                    soundMs: timeMs,
-                    soundCount: 2,
-                },
-            }
-        }),
-    )
+): PathStep[] {
+    return cycle.sounds.flatMap((previousSound, previousIndex) => {
+        const soundIndex = (previousIndex + 1) % cycle.sounds.length
+        const { intervalBeats, catchCount } = cycle.sounds[soundIndex]
+        const beatMs = (timeMs - path.tally.endMs) / intervalBeats
+        if (beatMs < cycle.minBeatMs || beatMs > cycle.maxBeatMs) {
+            return []
+        }
+        return {
+            path,
+            // Without a rhythm, the previous sound was counted as one catch.
+            addedCatchCount: previousSound.catchCount - 1 + catchCount,
+            timingScore: -ENTER_RHYTHM_PENALTY - getCyclePenalty(cycle),
+            rhythm: {
+                cycle,
+                soundIndex,
+                soundTimeMs: timeMs,
+                beatMs,
+                soundCount: 2,
+            },
+            longestIntervalMs: path.longestIntervalMs,
+        }
+    })
 }
 
+/** The sound is the later hand of a pair that is already counted. */
+function listPairSteps(
+    path: CatchPath,
+    rhythm: Rhythm,
+    timeMs: number,
+): PathStep[] {
+    const isPair = rhythm.cycle.sounds[rhythm.soundIndex].catchCount > 1
+    if (!isPair || timeMs - rhythm.soundTimeMs > MAX_PAIR_SPREAD_MS) {
+        return []
+    }
+    return [
+        {
+            path,
+            addedCatchCount: 0,
+            timingScore: 0,
+            rhythm,
+            longestIntervalMs: path.longestIntervalMs,
+        },
+    ]
+}
+
+/** The sound is one catch that follows no rhythm. */
+function listUnevenSteps(path: CatchPath, timeMs: number): PathStep[] {
+    if (timeMs - path.tally.endMs <= MAX_PAIR_SPREAD_MS) {
+        return []
+    }
+    return [
+        {
+            path,
+            addedCatchCount: 1,
+            timingScore: path.rhythm
+                ? -LEAVE_RHYTHM_PENALTY
+                : -UNEVEN_CATCH_PENALTY,
+            rhythm: null,
+            // A steady run may end on one off-beat catch; a second one makes the run uneven.
+            longestIntervalMs: path.rhythm && path.longestIntervalMs,
+        },
+    ]
+}
+
+/** Lists every way to extend `path` to a sound at `timeMs`. */
 export function listSteps(
     path: CatchPath,
     cycles: CatchCycle[],
     timeMs: number,
-): Step[] {
+): PathStep[] {
     const steps = path.rhythm
-        ? followRhythm(path, path.rhythm, timeMs)
-        : enterRhythm(path, cycles, timeMs)
-    if (timeMs - path.endMs >= MIN_UNEVEN_MS) {
-        steps.push({
-            path,
-            catchCount: 1,
-            rhythm: null,
-            score:
-                path.score -
-                (path.soundCount === 1
-                    ? FIRST_PENALTY
-                    : path.rhythm && path.rhythm.soundCount >= LEAVE_COUNT
-                      ? LEAVE_PENALTY
-                      : UNEVEN_PENALTY),
-        })
-    }
-    return steps
+        ? listRhythmSteps(path, path.rhythm, timeMs).concat(
+              listPairSteps(path, path.rhythm, timeMs),
+          )
+        : cycles.flatMap(cycle => listEntrySteps(path, cycle, timeMs))
+    return steps.concat(listUnevenSteps(path, timeMs))
 }
