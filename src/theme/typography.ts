@@ -39,3 +39,9 @@ export const textPresets = {
 } satisfies Record<string, TextStyle>
 
 export type TextPreset = keyof typeof textPresets
+
+export const MAX_BODY_FONT_SCALE = 2
+/** Titles and figures are already large, so they follow the system font size less far. */
+export const MAX_DISPLAY_FONT_SCALE = 1.3
+/** For buttons and other text that shares a line or cannot scroll. */
+export const MAX_CONTROL_FONT_SCALE = 1.3

@@ -1,5 +1,6 @@
 import { AppPressable } from './AppPressable'
 import { AppText } from './AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography'
 import type { ReactElement } from 'react'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import {
@@ -68,7 +69,7 @@ export function AppButton({
                 preset={isLarge ? 'headline' : 'bodyStrong'}
                 color={contentColor}
                 align="center"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={[styles.label, !isLarge && styles.regularLabel]}>
                 {label}
             </AppText>

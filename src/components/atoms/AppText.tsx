@@ -1,22 +1,20 @@
 import type { ColorName } from '../../theme/colors'
 import type { ReactElement } from 'react'
 import { useAppTheme } from '../../hooks/use-app-theme'
-import { Text, type TextProps } from 'react-native'
 import {
+    MAX_BODY_FONT_SCALE,
+    MAX_DISPLAY_FONT_SCALE,
     type TextPreset,
     fontFamilies,
     textPresets,
 } from '../../theme/typography'
+import { Text, type TextProps } from 'react-native'
 
 interface AppTextProps extends TextProps {
     preset?: TextPreset
     color?: ColorName
     align?: 'center' | 'right'
 }
-
-/** Titles and figures are already large, so they follow the system font size less far. */
-const MAX_DISPLAY_FONT_SCALE = 1.3
-const MAX_BODY_FONT_SCALE = 2
 
 export function AppText({
     preset = 'body',

@@ -1,5 +1,6 @@
 import { AppPressable } from './AppPressable'
 import { AppText } from './AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { spacing } from '../../theme/metrics'
@@ -30,6 +31,7 @@ export function LinkButton({
                 preset="captionStrong"
                 color="primary"
                 align="center"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.label}>
                 {label}
             </AppText>

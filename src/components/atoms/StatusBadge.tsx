@@ -1,5 +1,6 @@
 import { AppText } from './AppText'
 import type { ColorName } from '../../theme/colors'
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography'
 import type { ReactElement } from 'react'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import { AppIcon, type IconName } from './AppIcon'
@@ -26,7 +27,7 @@ export function StatusBadge({
             <AppText
                 preset="captionStrong"
                 color={labelColor}
-                maxFontSizeMultiplier={1.3}>
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                 {label}
             </AppText>
         </View>

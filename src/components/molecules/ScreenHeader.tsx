@@ -1,5 +1,6 @@
 import { AppText } from '../atoms/AppText'
 import { IconAction } from '../atoms/IconAction'
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography'
 import { spacing } from '../../theme/metrics'
 import { useTranslation } from 'react-i18next'
 import type { ReactElement, ReactNode } from 'react'
@@ -58,6 +59,7 @@ export function ScreenHeader({
                         preset="caption"
                         color="onSurfaceVariant"
                         numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         style={styles.subtitle}>
                         {subtitle}
                     </AppText>

@@ -1,5 +1,6 @@
 import { AppPressable } from '../../atoms/AppPressable'
 import { AppText } from '../../atoms/AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography'
 import type { ReactElement } from 'react'
 import { RowContent } from './RowContent'
 import { StyleSheet } from 'react-native'
@@ -38,7 +39,7 @@ export function ActionRow({
                 {value !== undefined && (
                     <AppText
                         color="onSurfaceVariant"
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         style={styles.value}>
                         {value}
                     </AppText>

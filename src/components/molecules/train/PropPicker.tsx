@@ -1,6 +1,7 @@
 import { AppIcon } from '../../atoms/AppIcon'
 import { AppPressable } from '../../atoms/AppPressable'
 import { AppText } from '../../atoms/AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography'
 import { OutlinedCard } from '../../atoms/OutlinedCard'
 import { PropIcon } from '../../atoms/PropIcon'
 import type { ReactElement } from 'react'
@@ -42,7 +43,9 @@ export function PropPicker({
                         size={28}
                         color={isSelected ? 'primary' : 'onSurfaceVariant'}
                     />
-                    <AppText preset="bodyStrong" maxFontSizeMultiplier={1.3}>
+                    <AppText
+                        preset="bodyStrong"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                         {name}
                     </AppText>
                     <View style={styles.status}>

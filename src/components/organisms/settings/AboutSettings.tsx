@@ -3,6 +3,7 @@ import { AppButton } from '../../atoms/AppButton'
 import { AppDialog } from '../../molecules/AppDialog'
 import { AppIcon } from '../../atoms/AppIcon'
 import { AppText } from '../../atoms/AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography'
 import { RowContent } from '../../molecules/settings/RowContent'
 import { RowSection } from '../../molecules/settings/RowSection'
 import { useServices } from '../../../hooks/use-services'
@@ -58,7 +59,7 @@ export function AboutSettings(): ReactElement {
                         label={t('settings.about.version')}>
                         <AppText
                             color="onSurfaceVariant"
-                            maxFontSizeMultiplier={1.3}>
+                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                             {version}
                         </AppText>
                     </RowContent>

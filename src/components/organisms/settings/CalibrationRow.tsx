@@ -1,5 +1,6 @@
 import { AppPressable } from '../../atoms/AppPressable'
 import { AppText } from '../../atoms/AppText'
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography'
 import type { Prop } from '../../../models/prop'
 import { PropIcon } from '../../atoms/PropIcon'
 import type { ReactElement } from 'react'
@@ -54,7 +55,7 @@ export function CalibrationRow({ prop }: CalibrationRowProps): ReactElement {
                     preset="captionStrong"
                     color="primary"
                     align="right"
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     style={styles.action}>
                     {action}
                 </AppText>
