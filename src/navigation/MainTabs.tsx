@@ -4,7 +4,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import type { TabRoutes } from '../types/navigation'
 import { TrainScreen } from '../screens/train/TrainScreen'
 import { TricksScreen } from '../screens/tricks/TricksScreen'
-import { spacing } from '../theme/metrics'
 import { useAppTheme } from '../hooks/use-app-theme'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from 'react-i18next'
@@ -13,10 +12,9 @@ import {
     type BottomTabNavigationOptions,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs'
+import { TAB_BAR_HEIGHT, spacing } from '../theme/metrics'
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
-
-const TAB_BAR_HEIGHT = 62
 
 export function MainTabs(): ReactElement {
     const { t } = useTranslation()

@@ -4,7 +4,6 @@ import { ImportScreen } from '../screens/settings/ImportScreen'
 import { LiveSessionScreen } from '../screens/train/LiveSessionScreen'
 import { MainTabs } from './MainTabs'
 import { MicrophoneAccessScreen } from '../screens/train/MicrophoneAccessScreen'
-import { NavigationContainer } from '@react-navigation/native'
 import { PracticeDayScreen } from '../screens/progress/PracticeDayScreen'
 import { RecordsScreen } from '../screens/progress/RecordsScreen'
 import { SessionSummaryScreen } from '../screens/train/SessionSummaryScreen'
@@ -15,15 +14,21 @@ import { TrickEditorScreen } from '../screens/tricks/TrickEditorScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { createNavigationTheme } from '../theme/navigation-theme'
 import { useAppTheme } from '../hooks/use-app-theme'
+import { NavigationContainer, useIsFocused } from '@react-navigation/native'
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
 
 const Stack = createNativeStackNavigator<StackRoutes>()
+
+/** Blocks a screen when it opens, and again when the screen above it closes. */
+function FocusedScreenBlocker(): ReactElement | null {
+    return useIsFocused() ? <DoubleTapBlocker /> : null
+}
 
 function renderScreen({ children }: PropsWithChildren): ReactElement {
     return (
         <>
             {children}
-            <DoubleTapBlocker />
+            <FocusedScreenBlocker />
         </>
     )
 }

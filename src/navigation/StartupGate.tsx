@@ -1,10 +1,10 @@
 import { AppearanceProvider } from '../context/AppearanceProvider'
 import { FailureScreen } from '../screens/FailureScreen'
 import { LoadingView } from '../components/molecules/LoadingView'
+import { OverlayHost } from '../components/organisms/OverlayHost'
 import type { ReactElement } from 'react'
 import { RootStack } from './RootStack'
 import { SettingsContext } from '../context/settings-context'
-import { SnackbarProvider } from '../context/snackbar-context'
 import { useReminderSync } from '../hooks/use-reminder-sync'
 import { useSharedFileCleanup } from '../hooks/use-shared-file-cleanup'
 import { useStartup } from '../hooks/use-startup'
@@ -33,9 +33,9 @@ export function StartupGate(): ReactElement {
             {settings && (
                 <SettingsContext value={settings}>
                     <ErrorBoundary FallbackComponent={CrashScreen}>
-                        <SnackbarProvider>
+                        <OverlayHost>
                             <StartedApp />
-                        </SnackbarProvider>
+                        </OverlayHost>
                     </ErrorBoundary>
                 </SettingsContext>
             )}

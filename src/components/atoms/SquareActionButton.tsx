@@ -1,6 +1,7 @@
 import { FAB } from 'react-native-paper'
 import type { IconName } from './AppIcon'
 import type { ReactElement } from 'react'
+import { SnackbarAnchor } from './SnackbarAnchor'
 import { StyleSheet } from 'react-native'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import { radius, spacing } from '../../theme/metrics'
@@ -24,23 +25,27 @@ export function SquareActionButton({
 }: SquareActionButtonProps): ReactElement {
     const { colors } = useAppTheme()
     return (
-        <FAB
-            icon={icon}
-            animated={false}
-            customSize={BUTTON_SIZE}
-            color={colors.onPrimary}
-            accessibilityLabel={accessibilityLabel}
-            onPress={() => onPress()}
-            style={[styles.button, { backgroundColor: colors.primary }]}
-        />
+        <SnackbarAnchor style={styles.anchor}>
+            <FAB
+                icon={icon}
+                animated={false}
+                customSize={BUTTON_SIZE}
+                color={colors.onPrimary}
+                accessibilityLabel={accessibilityLabel}
+                onPress={() => onPress()}
+                style={[styles.button, { backgroundColor: colors.primary }]}
+            />
+        </SnackbarAnchor>
     )
 }
 
 const styles = StyleSheet.create({
-    button: {
+    anchor: {
         position: 'absolute',
         right: spacing.lg,
-        bottom: spacing.lg,
-        borderRadius: radius.card,
+        bottom: 0,
+        paddingBottom: spacing.lg,
+        pointerEvents: 'box-none',
     },
+    button: { borderRadius: radius.card },
 })

@@ -1,6 +1,9 @@
 import { AppText } from '../atoms/AppText'
 import { DoubleTapBlocker } from '../atoms/DoubleTapBlocker'
+import { OverlayContext } from '../../context/overlay-context'
+import { useAnnouncement } from '../../hooks/use-announcement'
 import { useAppTheme } from '../../hooks/use-app-theme'
+import { useRequiredContext } from '../../hooks/use-required-context'
 import { useTranslation } from 'react-i18next'
 import {
     KeyboardAvoidingView,
@@ -9,7 +12,7 @@ import {
     View,
 } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
 import { radius, spacing } from '../../theme/metrics'
 
 interface AppDialogProps {
@@ -34,10 +37,14 @@ export function AppDialog({
 }: AppDialogProps): ReactElement {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
+    const { registerDialog } = useRequiredContext(OverlayContext)
     const colorStyle = {
         backgroundColor: colors.surface,
         borderColor: colors.outlineVariant,
     }
+
+    useEffect(() => registerDialog(), [registerDialog])
+    useAnnouncement(title)
 
     return (
         <Portal>
@@ -78,6 +85,8 @@ const styles = StyleSheet.create({
     modal: { alignItems: 'center', padding: spacing.lg },
     surface: {
         width: '100%',
+        // On iOS, Paper renders two layers, and only `maxHeight` reaches the inner one.
+        maxHeight: '100%',
         flexShrink: 1,
         alignItems: 'center',
         shadowOpacity: 0,

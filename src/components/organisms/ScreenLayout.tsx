@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { SnackbarAnchor } from '../atoms/SnackbarAnchor'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import {
     KeyboardAvoidingView,
@@ -49,7 +50,11 @@ export function ScreenLayout({
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {footer && (
+                    <SnackbarAnchor style={styles.footer}>
+                        {footer}
+                    </SnackbarAnchor>
+                )}
             </View>
         </KeyboardAvoidingView>
     )

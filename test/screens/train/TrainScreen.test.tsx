@@ -134,6 +134,33 @@ describe('logging an attempt by hand', () => {
         expect(screen.getByText(/Enter a whole number/)).toBeVisible()
     })
 
+    it('hides the screen behind the dialog from a screen reader', async () => {
+        await fillLogDialog('20')
+
+        expect(screen.queryByLabelText('Start')).toBeNull()
+    })
+
+    it('exposes the screen again when the dialog closes', async () => {
+        await fillLogDialog('20')
+
+        await pressControl('Cancel')
+
+        expect(screen.getByLabelText('Start')).toBeVisible()
+    })
+
+    it('announces a failed write to a screen reader', async () => {
+        await fillLogDialog('20')
+        jest.spyOn(services.database, 'executeBatch').mockRejectedValueOnce(
+            new Error('database or disk is full'),
+        )
+
+        await pressControl('Save')
+
+        expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
+            'That could not be saved. Check that your phone has free space.',
+        )
+    })
+
     it('saves once for a double tap', async () => {
         await fillLogDialog('20')
 
