@@ -1,3 +1,4 @@
+import { Announcement } from '../atoms/Announcement'
 import { AppIcon } from '../atoms/AppIcon'
 import { AppText } from '../atoms/AppText'
 import { LinkButton } from '../atoms/LinkButton'
@@ -9,12 +10,15 @@ import { radius, spacing } from '../../theme/metrics'
 interface NoticeBannerProps {
     message: string
     isError?: boolean
+    /** Has a screen reader speak `message`. Leave unset while the microphone listens, or the speech may be counted. */
+    isAnnounced?: boolean
     action?: { label: string; onPress: () => void }
 }
 
 export function NoticeBanner({
     message,
     isError,
+    isAnnounced,
     action,
 }: NoticeBannerProps): ReactElement {
     const { colors } = useAppTheme()
@@ -28,6 +32,7 @@ export function NoticeBanner({
                         : colors.primaryContainer,
                 },
             ]}>
+            {isAnnounced && <Announcement text={message} />}
             <AppIcon
                 name={isError ? 'alert-circle-outline' : 'information-outline'}
                 color={isError ? 'error' : 'primary'}

@@ -2,9 +2,9 @@ import { AppButton } from '../../components/atoms/AppButton'
 import { CALIBRATION_STEP_NAMES } from '../../models/calibration-state'
 import { CalibrationListeningView } from '../../components/organisms/train/CalibrationListeningView'
 import { CalibrationPropView } from '../../components/organisms/train/CalibrationPropView'
-import { CalibrationResultView } from '../../components/organisms/train/CalibrationResultView'
 import { CalibrationStepper } from '../../components/molecules/train/CalibrationStepper'
 import { MessageView } from '../../components/molecules/MessageView'
+import { SaveCalibrationButton } from '../../components/organisms/train/SaveCalibrationButton'
 import { ScreenLayout } from '../../components/organisms/ScreenLayout'
 import type { StackScreenProps } from '../../types/navigation'
 import { useCalibrationFlow } from '../../hooks/train/use-calibration-flow'
@@ -45,7 +45,12 @@ export function CalibrationScreen({
 
     if (calibration) {
         return renderLayout(
-            <CalibrationResultView
+            <MessageView
+                icon="check"
+                title={t('calibration.complete.title')}
+                message={t('calibration.complete.message')}
+            />,
+            <SaveCalibrationButton
                 propId={propId}
                 calibration={calibration}
                 trickId={route.params.trickId}

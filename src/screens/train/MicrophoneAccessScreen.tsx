@@ -26,39 +26,45 @@ export function MicrophoneAccessScreen({
         }
     }, [navigation, request, status])
 
+    const permissionButton = isDenied ? (
+        <AppButton label={t('common.openSettings')} onPress={openSettings} />
+    ) : (
+        <AppButton
+            label={t('train.microphone.allow')}
+            onPress={requestPermission}
+        />
+    )
+
     return (
         <ScreenLayout
             onClose={navigation.goBack}
             footer={
-                request.trickId !== undefined && (
-                    <LogAttemptButton
-                        trickId={request.trickId}
-                        propId={request.propId}
-                        onLogged={sessionId =>
-                            navigation.replace('SessionSummary', { sessionId })
-                        }
-                    />
-                )
+                <>
+                    {permissionButton}
+                    {request.trickId !== undefined && (
+                        <LogAttemptButton
+                            trickId={request.trickId}
+                            propId={request.propId}
+                            onLogged={sessionId =>
+                                navigation.replace('SessionSummary', {
+                                    sessionId,
+                                })
+                            }
+                        />
+                    )}
+                </>
             }>
             {isDenied && (
-                <NoticeBanner message={t('train.microphone.denied')} />
+                <NoticeBanner
+                    isAnnounced
+                    message={t('train.microphone.denied')}
+                />
             )}
             <MessageView
                 icon={isDenied ? 'microphone-off' : 'microphone'}
                 title={t('train.microphone.title')}
-                message={t('train.microphone.message')}>
-                {isDenied ? (
-                    <AppButton
-                        label={t('common.openSettings')}
-                        onPress={openSettings}
-                    />
-                ) : (
-                    <AppButton
-                        label={t('train.microphone.allow')}
-                        onPress={requestPermission}
-                    />
-                )}
-            </MessageView>
+                message={t('train.microphone.message')}
+            />
         </ScreenLayout>
     )
 }

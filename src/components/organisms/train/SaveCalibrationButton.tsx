@@ -1,6 +1,5 @@
 import { AppButton } from '../../atoms/AppButton'
 import type { Calibration } from '../../../models/calibration'
-import { MessageView } from '../../molecules/MessageView'
 import type { PropId } from '../../../models/prop'
 import type { StackNavigation } from '../../../types/navigation'
 import { useNavigation } from '@react-navigation/native'
@@ -8,7 +7,7 @@ import { useSaveCalibration } from '../../../hooks/train/use-save-calibration'
 import { useTranslation } from 'react-i18next'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 
-interface CalibrationResultViewProps {
+interface SaveCalibrationButtonProps {
     propId: PropId
     calibration: Calibration
     /** The trick of the live session that follows, if one does. */
@@ -16,11 +15,11 @@ interface CalibrationResultViewProps {
 }
 
 /** Saves `calibration` as it mounts, and offers Save again after a failed write. */
-export function CalibrationResultView({
+export function SaveCalibrationButton({
     propId,
     calibration,
     trickId,
-}: CalibrationResultViewProps): ReactElement {
+}: SaveCalibrationButtonProps): ReactElement {
     const { t } = useTranslation()
     const navigation = useNavigation<StackNavigation>()
     const saveCalibration = useSaveCalibration()
@@ -41,23 +40,13 @@ export function CalibrationResultView({
     const handleMount = useEffectEvent(saveResult)
     useEffect(() => handleMount(), [])
 
-    return (
-        <MessageView
-            icon="check"
-            title={t('calibration.complete.title')}
-            message={t('calibration.complete.message')}>
-            {isSaved ? (
-                <AppButton
-                    label={t('common.done')}
-                    onPress={navigation.goBack}
-                />
-            ) : (
-                <AppButton
-                    label={t('common.save')}
-                    isLoading={saveCalibration.isPending}
-                    onPress={saveResult}
-                />
-            )}
-        </MessageView>
+    return isSaved ? (
+        <AppButton label={t('common.done')} onPress={navigation.goBack} />
+    ) : (
+        <AppButton
+            label={t('common.save')}
+            isLoading={saveCalibration.isPending}
+            onPress={saveResult}
+        />
     )
 }
