@@ -55,7 +55,7 @@ function AttemptList({ attempts }: LiveAttemptListProps): ReactElement {
 export const LiveAttemptList = memo(AttemptList)
 
 const styles = StyleSheet.create({
-    container: { flex: 1, gap: spacing.sm },
+    container: { flexGrow: 1, flexShrink: 1, flexBasis: 40, gap: spacing.sm },
     content: { flexGrow: 1 },
     emptyCard: {
         flexGrow: 1,

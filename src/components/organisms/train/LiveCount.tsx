@@ -92,7 +92,7 @@ export function LiveCount({ state, propId }: LiveCountProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 2, minHeight: 130 },
+    container: { flexGrow: 2, flexBasis: 130 },
     details: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     caption: { flex: 1 },
     duration: { fontSize: 48, lineHeight: 58 },
