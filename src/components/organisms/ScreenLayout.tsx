@@ -36,7 +36,11 @@ export function ScreenLayout({
     }
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard covers the home bar, so its inset needs no space then.
+            keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
+            style={styles.fill}>
             <View style={[styles.column, safeAreaStyle]}>
                 <ScreenHeader {...headerProps} />
                 {isScrollable ? (
