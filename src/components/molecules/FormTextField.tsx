@@ -1,3 +1,4 @@
+import { Announcement } from '../atoms/Announcement'
 import { AppText } from '../atoms/AppText'
 import type { ColorName } from '../../theme/colors'
 import type { ReactElement } from 'react'
@@ -57,14 +58,16 @@ export function FormTextField<Values extends FieldValues, Output>({
                 {...inputProps}
             />
             {errorMessage !== undefined && (
-                <AppText
-                    role="alert"
-                    aria-live="polite"
-                    preset="caption"
-                    color="error"
-                    style={styles.error}>
-                    {errorMessage}
-                </AppText>
+                <>
+                    <Announcement text={errorMessage} />
+                    <AppText
+                        role="alert"
+                        preset="caption"
+                        color="error"
+                        style={styles.error}>
+                        {errorMessage}
+                    </AppText>
+                </>
             )}
         </View>
     )

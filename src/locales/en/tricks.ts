@@ -85,7 +85,7 @@ export const tricks = {
         fewerProps: 'Fewer props',
         moreProps: 'More props',
         fixedPropCount: 'Set by the siteswap',
-        suggestedPropCount: 'The siteswap suggests {{propCount}}',
+        suggestedPropCount: 'The siteswap suggests\u00a0{{propCount}}',
         discard: {
             title: 'Discard changes?',
             message: 'What you entered has not been saved.',

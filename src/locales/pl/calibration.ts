@@ -62,12 +62,12 @@ export const calibration: PolishMessages<typeof english> = {
         dropsNotHeard: {
             title: 'Nie słychać upadków',
             message:
-                'Miękkie rekwizyty mogą spadać na dywan bezgłośnie. Możesz zakończyć mimo to: próby będzie wtedy kończyć cisza.',
+                'Miękkie rekwizyty mogą spadać na dywan bezgłośnie. Możesz zakończyć mimo to: próba skończy się wtedy po chwili ciszy.',
         },
         interrupted: {
             title: 'Kalibracja wstrzymana',
             message:
-                'Słuchanie przerwało połączenie, utrata mikrofonu albo wyjście z aplikacji.',
+                'Ten krok został przerwany przez połączenie, utratę mikrofonu albo wyjście z aplikacji.',
         },
     },
     complete: {

@@ -22,7 +22,7 @@ export const train: PolishMessages<typeof english> = {
         message:
             'Zezwól na dostęp do mikrofonu, aby aplikacja słyszała złapania. Dźwięk jest analizowany w telefonie i nigdy nie jest nagrywany ani wysyłany.',
         denied: 'Dostęp do mikrofonu jest wyłączony. Włącz go w ustawieniach systemu.',
-        allow: 'Zezwól na mikrofon',
+        allow: 'Zezwól na dostęp',
     },
     withProp: {
         balls: 'z piłkami',
@@ -47,8 +47,9 @@ export const train: PolishMessages<typeof english> = {
         editTitle: 'Popraw próbę',
         catches: 'Złapania',
         seconds: 'Sekundy (opcjonalnie)',
-        catchesError: 'Wpisz liczbę całkowitą od 0 do 1000000.',
-        secondsError: 'Wpisz sekundy, np. 12,5, najwyżej 86400 (24 godziny).',
+        catchesError: 'Wpisz liczbę całkowitą od 0 do 1\u00a0000\u00a0000.',
+        secondsError:
+            'Wpisz liczbę sekund, np. 12,5. Limit to 24\u00a0godziny.',
         decimalSeparator: ',',
         previousDay: 'Poprzedni dzień',
         nextDay: 'Następny dzień',
@@ -73,13 +74,13 @@ export const train: PolishMessages<typeof english> = {
         deleteSession: {
             action: 'Usuń sesję',
             title: 'Usunąć tę sesję?',
-            message_one: 'Usuniesz też jej próbę. Tego nie da się cofnąć.',
+            message_one: 'Usuniesz też jej próbę. Tego nie można cofnąć.',
             message_few:
-                'Usuniesz też jej {{count}} próby. Tego nie da się cofnąć.',
+                'Usuniesz też jej {{count}} próby. Tego nie można cofnąć.',
             message_many:
-                'Usuniesz też jej {{count}} prób. Tego nie da się cofnąć.',
+                'Usuniesz też jej {{count}} prób. Tego nie można cofnąć.',
             message_other:
-                'Usuniesz też jej {{count}} próby. Tego nie da się cofnąć.',
+                'Usuniesz też jej {{count}} próby. Tego nie można cofnąć.',
         },
         empty: {
             title: 'Tym razem bez prób',

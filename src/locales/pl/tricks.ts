@@ -51,7 +51,7 @@ export const tricks: PolishMessages<typeof english> = {
         customTitle: 'Własny trik',
         tip: 'Wskazówka',
         train: 'Trenuj',
-        share: 'Udostępnij postępy',
+        share: 'Udostępnij',
         edit: 'Edytuj trik',
         delete: 'Usuń trik',
         hidden: 'Trik jest usunięty, ale jego historia została. Przywróć go, aby znów trenować.',
@@ -63,15 +63,16 @@ export const tricks: PolishMessages<typeof english> = {
     },
     deletion: {
         title: 'Usunąć ten trik?',
-        untrainedMessage: 'Nie ma żadnych prób. Usunięcia nie można cofnąć.',
+        untrainedMessage:
+            'Ten trik nie ma żadnych prób. Usunięcia nie można cofnąć.',
         trainedMessage_one:
-            'Ma {{count}} próbę. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
+            'Ten trik ma {{count}} próbę. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
         trainedMessage_few:
-            'Ma {{count}} próby. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
+            'Ten trik ma {{count}} próby. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
         trainedMessage_many:
-            'Ma {{count}} prób. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
+            'Ten trik ma {{count}} prób. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
         trainedMessage_other:
-            'Ma {{count}} próby. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
+            'Ten trik ma {{count}} próby. Usunąć też historię? Jeśli ją zostawisz, trik zniknie z listy, ale jego rekordy i dni treningowe zostaną w Postępach.',
         keepHistory: 'Usuń tylko trik',
         deleteHistory: 'Usuń też historię',
         hiddenTitle: 'Usunąć też historię?',
@@ -97,7 +98,7 @@ export const tricks: PolishMessages<typeof english> = {
         fewerProps: 'Mniej rekwizytów',
         moreProps: 'Więcej rekwizytów',
         fixedPropCount: 'Wynika z siteswapu',
-        suggestedPropCount: 'Siteswap wskazuje na {{propCount}}',
+        suggestedPropCount: 'Według siteswapu: {{propCount}}',
         discard: {
             title: 'Odrzucić zmiany?',
             message: 'Wprowadzone zmiany nie zostały zapisane.',

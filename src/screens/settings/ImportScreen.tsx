@@ -73,6 +73,7 @@ export function ImportScreen({
                 {state.status === 'failed' && (
                     <NoticeBanner
                         isError
+                        isAnnounced
                         message={t('transfer.import.writeFailed')}
                     />
                 )}

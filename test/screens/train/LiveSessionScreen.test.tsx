@@ -131,6 +131,16 @@ describe('pausing', () => {
         expect(screen.getByLabelText(/^Attempt 2: 8 catches/)).toBeVisible()
     })
 
+    it('announces its reason to a screen reader', async () => {
+        await openLiveSession()
+
+        await runEvent(services.audioSource.simulateInterruption)
+
+        expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
+            'The microphone was lost, perhaps to a call. Resume when you are ready.',
+        )
+    })
+
     it('stays paused on a return to the foreground', async () => {
         await openLiveSession()
         await runEvent(() => services.appLifecycle.setInForeground(false))

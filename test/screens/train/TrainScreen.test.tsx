@@ -134,6 +134,16 @@ describe('logging an attempt by hand', () => {
         expect(screen.getByText(/Enter a whole number/)).toBeVisible()
     })
 
+    it('announces an invalid count to a screen reader', async () => {
+        await fillLogDialog('12.5')
+
+        await pressControl('Save')
+
+        expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
+            'Enter a whole number from 0 to 1,000,000.',
+        )
+    })
+
     it('hides the screen behind the dialog from a screen reader', async () => {
         await fillLogDialog('20')
 

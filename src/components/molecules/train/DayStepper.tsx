@@ -31,7 +31,7 @@ export function DayStepper({
                 onPress={() => onChange(addDays(localDate, -1))}
             />
             <AppText
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 preset="bodyStrong"
                 align="center"
                 style={styles.date}>

@@ -34,7 +34,7 @@ export function SiteswapFeedback({
             <View style={styles.status}>
                 <AppIcon name={icon} color={color} size={18} />
                 <AppText
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     preset="caption"
                     color={color}
                     style={styles.statusText}>

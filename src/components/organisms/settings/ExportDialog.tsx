@@ -40,6 +40,7 @@ export function ExportDialog({ onClose }: ExportDialogProps): ReactElement {
             {query.isError && (
                 <NoticeBanner
                     isError
+                    isAnnounced
                     message={t('transfer.export.readFailed')}
                     action={{
                         label: t('common.retry'),
@@ -56,6 +57,7 @@ export function ExportDialog({ onClose }: ExportDialogProps): ReactElement {
                     {isError && (
                         <NoticeBanner
                             isError
+                            isAnnounced
                             message={t('transfer.export.writeFailed')}
                         />
                     )}

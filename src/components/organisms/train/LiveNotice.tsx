@@ -29,6 +29,7 @@ export function LiveNotice({
     if (state.pauseReason !== null && state.pauseReason !== 'stopped') {
         return (
             <NoticeBanner
+                isAnnounced
                 message={t(`live.pauseReasons.${state.pauseReason}`)}
             />
         )

@@ -64,7 +64,7 @@ export function TrickPreviewCard({
                     />
                     <AppText
                         preset="figure"
-                        aria-live="polite"
+                        accessibilityLiveRegion="polite"
                         accessibilityLabel={t('common.propCount', {
                             count: propCount,
                         })}>
