@@ -79,6 +79,14 @@ describe('history', () => {
         )
     })
 
+    it('gives the training time of a day with its unit', async () => {
+        await openProgress([YESTERDAY])
+
+        await pressControl('Wednesday, 20 May')
+
+        expect(screen.getByLabelText('Time: 10 min')).toBeVisible()
+    })
+
     it('shortens the streak when a session is deleted', async () => {
         await openProgress([YESTERDAY, TODAY])
         await pressControl('Wednesday, 20 May')

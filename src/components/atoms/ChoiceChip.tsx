@@ -3,7 +3,7 @@ import { AppText } from './AppText'
 import type { ReactElement } from 'react'
 import { useAppTheme } from '../../hooks/use-app-theme'
 import { AppIcon, type IconName } from './AppIcon'
-import { StyleSheet, View } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { radius, spacing } from '../../theme/metrics'
 
 interface ChoiceChipProps {
@@ -15,6 +15,7 @@ interface ChoiceChipProps {
     icon?: IconName
     /** Defaults to `label`. */
     accessibilityLabel?: string
+    style?: StyleProp<ViewStyle>
 }
 
 export function ChoiceChip({
@@ -24,6 +25,7 @@ export function ChoiceChip({
     isSelected,
     icon,
     accessibilityLabel = label,
+    style,
 }: ChoiceChipProps): ReactElement {
     const { colors } = useAppTheme()
     const unselectedColor = role === 'button' ? 'primary' : 'onSurface'
@@ -38,7 +40,7 @@ export function ChoiceChip({
             aria-checked={isSelected}
             accessibilityLabel={accessibilityLabel}
             onPress={() => onPress()}
-            style={styles.touchTarget}>
+            style={[styles.touchTarget, style]}>
             <View style={[styles.chip, colorStyle]}>
                 {icon && <AppIcon name={icon} color={contentColor} size={18} />}
                 <AppText

@@ -15,6 +15,7 @@ interface ChipGroupProps<Value> {
     value: Value
     onChange: (value: Value) => void
     style?: StyleProp<ViewStyle>
+    chipStyle?: StyleProp<ViewStyle>
 }
 
 /** A single choice among chips, which wrap when they do not fit. */
@@ -24,6 +25,7 @@ export function ChipGroup<Value>({
     value,
     onChange,
     style,
+    chipStyle,
 }: ChipGroupProps<Value>): ReactElement {
     return (
         <View
@@ -37,6 +39,7 @@ export function ChipGroup<Value>({
                     accessibilityLabel={option.accessibilityLabel}
                     isSelected={option.value === value}
                     onPress={() => onChange(option.value)}
+                    style={chipStyle}
                 />
             ))}
         </View>

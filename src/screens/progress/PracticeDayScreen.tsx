@@ -11,7 +11,7 @@ import { SectionHeader } from '../../components/molecules/SectionHeader'
 import type { StackScreenProps } from '../../types/navigation'
 import { StatTiles } from '../../components/molecules/StatTiles'
 import { formatDate } from '../../utils/format-date'
-import { formatDuration } from '../../utils/format-duration'
+import { formatTrainingTime } from '../../utils/format-training-time'
 import { spacing } from '../../theme/metrics'
 import { sum } from 'd3-array'
 import { useDaySessions } from '../../hooks/progress/use-day-sessions'
@@ -53,7 +53,7 @@ export function PracticeDayScreen({
                     figures={[
                         {
                             label: t('progress.day.time'),
-                            value: formatDuration(trainingTimeMs),
+                            value: formatTrainingTime(trainingTimeMs),
                         },
                         {
                             label: t('progress.day.attempts'),

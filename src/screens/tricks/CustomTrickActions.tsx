@@ -30,7 +30,7 @@ export function CustomTrickActions({
                 />
             )}
             <IconAction
-                icon="delete-outline"
+                icon="trash-can-outline"
                 accessibilityLabel={t('tricks.detail.delete')}
                 onPress={() => setIsDialogOpen(true)}
             />

@@ -32,7 +32,7 @@ export function TrickLoader({
             <QueryView query={detailQuery}>
                 {() => (
                     <MessageView
-                        icon="delete-outline"
+                        icon="trash-can-outline"
                         title={t('tricks.detail.missing.title')}
                         message={t('tricks.detail.missing.message')}>
                         <AppButton

@@ -22,7 +22,7 @@ export function ChartPlot({
     highlightedPoint,
     hasCursor,
 }: ChartPlotProps): ReactElement {
-    const { colors } = useAppTheme()
+    const { colors, dark } = useAppTheme()
     const { width, height, plot, points, markedRecords, valueTicks } = layout
     const isSparse = points.length <= MAX_MARKED_POINT_COUNT
     const gridPath = valueTicks
@@ -61,8 +61,11 @@ export function ChartPlot({
                 )}
                 {markedRecords.length > 0 && (
                     <Path
-                        d={drawMarkers(markedRecords, isSparse ? 4.5 : 2.8)}
-                        fill={colors.primary}
+                        d={drawMarkers(markedRecords, isSparse ? 4 : 2.4)}
+                        // The light theme's two accents are close in colour, so its records differ in shape.
+                        fill={dark ? colors.primary : colors.surface}
+                        stroke={colors.primary}
+                        strokeWidth={isSparse ? 2 : 1.2}
                     />
                 )}
                 <Circle

@@ -5,6 +5,7 @@ import type { DaySession } from '../../../models/statistics'
 import type { ReactElement } from 'react'
 import { TrickHeadingRow } from './TrickHeadingRow'
 import { formatDate } from '../../../utils/format-date'
+import { preventLineBreaks } from '../../../utils/prevent-line-breaks'
 import { useLanguage } from '../../../hooks/use-language'
 import { useOpenSession } from '../../../hooks/use-open-session'
 import { useTranslation } from 'react-i18next'
@@ -35,7 +36,7 @@ export function DaySessionRow({ session }: DaySessionRowProps): ReactElement {
             <TrickHeadingRow
                 trick={session.trick}
                 name={name}
-                detail={details.join(' · ')}>
+                detail={details.map(preventLineBreaks).join(' · ')}>
                 <AppText preset="smallFigure">{session.bestCatches}</AppText>
                 <AppIcon
                     name="chevron-right"

@@ -3,11 +3,11 @@ import { AppDialog } from '../AppDialog'
 import { ChipGroup } from '../ChipGroup'
 import type { ReactElement } from 'react'
 import { SectionHeader } from '../SectionHeader'
-import { View } from 'react-native'
 import { formatDate } from '../../../utils/format-date'
 import { groups } from 'd3-array'
 import { useLanguage } from '../../../hooks/use-language'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 interface MonthPickerDialogProps {
     /** YYYY-MM, oldest first. */
@@ -56,9 +56,15 @@ export function MonthPickerDialog({
                         }))}
                         value={selectedMonth}
                         onChange={onSelect}
+                        chipStyle={styles.month}
                     />
                 </View>
             ))}
         </AppDialog>
     )
 }
+
+const styles = StyleSheet.create({
+    // Four columns and the gaps between them.
+    month: { minWidth: '22%' },
+})

@@ -8,7 +8,10 @@ import type { ReactElement } from 'react'
 import { spacing } from '../../../theme/metrics'
 import { useTranslation } from 'react-i18next'
 import type { Prop, PropId } from '../../../models/prop'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+
+/** In a narrower window, the Polish status fills its card without the check mark. */
+const MIN_CHECK_MARK_WINDOW_WIDTH = 360
 
 interface PropPickerProps {
     props: Prop[]
@@ -22,6 +25,8 @@ export function PropPicker({
     onSelect,
 }: PropPickerProps): ReactElement {
     const { t } = useTranslation()
+    const hasCheckMark =
+        useWindowDimensions().width >= MIN_CHECK_MARK_WINDOW_WIDTH
 
     function renderOption({ id, calibration }: Prop): ReactElement {
         const isSelected = id === selectedPropId
@@ -49,7 +54,7 @@ export function PropPicker({
                         {name}
                     </AppText>
                     <View style={styles.status}>
-                        {calibration && (
+                        {calibration && hasCheckMark && (
                             <AppIcon
                                 name="check-circle"
                                 color="success"

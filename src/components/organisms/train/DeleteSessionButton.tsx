@@ -23,7 +23,7 @@ export function DeleteSessionButton({
         <>
             <IconAction
                 icon="trash-can-outline"
-                color="onSurfaceVariant"
+
                 accessibilityLabel={t('train.summary.deleteSession.action')}
                 onPress={() => setIsDialogOpen(true)}
             />
