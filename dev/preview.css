@@ -33,7 +33,9 @@ body {
 }
 
 #panel {
-    width: 288px;
+    box-sizing: border-box;
+    width: 352px;
+    max-width: 100%;
     padding: 16px;
     color: #b8b2a4;
     color-scheme: dark;
@@ -50,6 +52,15 @@ body {
     border-radius: 12px;
 }
 
+#panel p {
+    grid-column: 1 / -1;
+    margin: 0;
+}
+
+#panel label {
+    white-space: nowrap;
+}
+
 #panel button {
     padding: 8px;
     border: 0;
@@ -60,8 +71,7 @@ body {
     cursor: pointer;
 }
 
-#panel button:active,
-#panel button[aria-pressed='true'] {
+#panel button:active {
     background: #ffd600;
     color: #1a1a1a;
 }
@@ -87,7 +97,7 @@ body {
     color-scheme: dark;
 }
 
-@media (min-width: 740px) {
+@media (min-width: 780px) {
     #root {
         display: flex;
         align-items: center;
@@ -101,5 +111,10 @@ body {
         max-height: 844px;
         border-radius: 24px;
         outline: 1px solid #404040;
+    }
+
+    #panel {
+        max-height: 100vh;
+        overflow-y: auto;
     }
 }

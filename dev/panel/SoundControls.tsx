@@ -39,6 +39,10 @@ export function SoundControls({
     return (
         <fieldset>
             <legend>Sound, while the app listens</legend>
+            <p>
+                No props at hand? Press Start, and when calibration asks, play
+                “10 catches” and then “3 drops”, each after its countdown.
+            </p>
             {Object.entries(SOUNDS).map(([label, generateSound]) => (
                 <button
                     key={label}
