@@ -40,6 +40,12 @@ const REACT = {
     group: ['react', 'react-*', '@react-*', '@tanstack/*'],
     message: 'This layer is plain TypeScript and must not import React.',
 }
+const D3_QUANTILES = {
+    name: 'd3-array',
+    importNames: ['median', 'quantile'],
+    message:
+        'It returns undefined on Hermes, whose Float64Array.from ignores iterators; use quantileSorted.',
+}
 
 function forbidLayers(...directories) {
     return {
@@ -56,7 +62,7 @@ function restrictImports(files, ...patterns) {
             'no-restricted-imports': [
                 'error',
                 {
-                    paths: builtinModules,
+                    paths: [...builtinModules, D3_QUANTILES],
                     patterns: [DEVELOPMENT_CODE, ...patterns],
                 },
             ],
