@@ -52,10 +52,6 @@ export function PracticeDayScreen({
                 <StatTiles
                     figures={[
                         {
-                            label: t('progress.day.time'),
-                            value: formatTrainingTime(trainingTimeMs),
-                        },
-                        {
                             label: t('progress.day.attempts'),
                             value: sum(
                                 sessions,
@@ -68,6 +64,10 @@ export function PracticeDayScreen({
                                 sessions,
                                 session => session.totalCatches,
                             ),
+                        },
+                        {
+                            label: t('progress.day.time'),
+                            value: formatTrainingTime(trainingTimeMs),
                         },
                     ]}
                 />
