@@ -42,6 +42,11 @@ function createPreviewDriver(page, language) {
         clickPanelControl,
         getControl,
         waitUntilInteractive,
+        async loadPage() {
+            await page.goto('/')
+            // Without the panel below it, the app cannot be scrolled out of view.
+            await page.addStyleTag({ content: '#panel { display: none }' })
+        },
         async pressControl(label) {
             await getControl(label).waitFor()
             await waitUntilInteractive()
@@ -75,9 +80,7 @@ export const test = baseTest.extend({
             }
         })
         const preview = createPreviewDriver(page, locale === 'pl' ? 'pl' : 'en')
-        await page.goto('/')
-        // Without the panel below it, the app cannot be scrolled out of view.
-        await page.addStyleTag({ content: '#panel { display: none }' })
+        await preview.loadPage()
         await preview
             .getControl(preview.t('common.tabs.Settings'))
             .waitFor({ timeout: 90_000 })

@@ -14,7 +14,10 @@ test('every calibration step and failure', async ({
 }) => {
     const { t } = preview
     await preview.clickPanelControl('Accelerate sound')
-    await preview.pressControl(t('train.start'))
+    await preview.pressControl(t('common.tabs.Settings'))
+    await preview.pressControl(
+        `${t('settings.counting.calibrate')}: ${t('common.props.balls')}`,
+    )
     await preview.pressControl(t('train.microphone.allow'))
     await saveScreenshot('calibration-1-prop')
 
@@ -51,4 +54,8 @@ test('every calibration step and failure', async ({
     await preview.clickPanelControl('Fail writes')
     await preview.pressControl(t('calibration.finishAnyway'))
     await saveScreenshot('calibration-5-write-failed')
+    await preview.clickPanelControl('Fail writes')
+    await preview.pressControl(t('common.save'))
+    await preview.getControl(t('common.done')).waitFor()
+    await saveScreenshot('calibration-5-complete')
 })

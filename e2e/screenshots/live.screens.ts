@@ -1,5 +1,7 @@
 import { test } from './screenshot-fixture'
 
+const FIRST_TEST_TAP_MS = 128
+
 async function startLiveSession(preview) {
     await preview.runDataAction('Calibrate all props')
     await preview.clickPanelControl('Accelerate sound')
@@ -64,4 +66,33 @@ test('a failed write', async ({ preview, saveScreenshot }) => {
     await saveScreenshot('live-unsaved')
     await preview.pressControl(preview.t('live.stop'))
     await saveScreenshot('live-unsaved-dialog')
+})
+
+test('an audible haptic tap', async ({ page, preview, saveScreenshot }) => {
+    await startLiveSession(preview)
+    await preview.clickPanelControl('Accelerate sound')
+    await preview.clickPanelControl('Phone call')
+    await preview.getControl(preview.t('live.resume')).click({ trial: true })
+    // With the timers stopped, a run can start so that its catches follow the test taps.
+    await page.clock.pauseAt(Date.now() + 10_000)
+    await preview.pressControl(preview.t('live.resume'))
+    await preview.getText(preview.t('live.listening')).waitFor()
+    await page.clock.runFor(FIRST_TEST_TAP_MS)
+    await preview.clickPanelControl('10 catches')
+    await page.clock.resume()
+    await preview.getText(preview.t('live.tapAudible')).waitFor()
+    await saveScreenshot('live-tap-audible')
+})
+
+test('live loading and error states', async ({ preview, saveScreenshot }) => {
+    await preview.runDataAction('Calibrate all props')
+    await preview.pressControl(preview.t('train.start'))
+    await preview.clickPanelControl('Stall reads')
+    await preview.pressControl(preview.t('train.microphone.allow'))
+    await saveScreenshot('live-loading')
+
+    await preview.clickPanelControl('Fail reads')
+    await preview.clickPanelControl('Stall reads')
+    await preview.getControl(preview.t('common.retry')).waitFor()
+    await saveScreenshot('live-error')
 })

@@ -36,7 +36,7 @@ export async function openProgress({ page, preview }, history) {
         await database.executeBatch([{ sql: 'DELETE FROM sessions' }])
         await insertHistory(database, JSON.parse(historyJson))
     }, JSON.stringify(history))
-    await page.reload()
-    await progressTab.click()
+    await preview.loadPage()
+    await preview.pressControl(preview.t('common.tabs.Progress'))
     await preview.getText(preview.t('progress.chart.title')).waitFor()
 }

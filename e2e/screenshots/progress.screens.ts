@@ -8,12 +8,11 @@ import { TODAY, buildHistory, openProgress } from './progress-history'
 const LONG_NAME =
     'Żonglerka na monocyklu z zamkniętymi oczami, piruetem i przerzutem pod lewą nogą'
 
-/** Scrolls the app until `text` is near its top, and keeps the page itself in place. */
+/** Scrolls the app until `text` is near its top. */
 function scrollToText(preview, text) {
     return preview.getText(text).evaluate(element => {
         element.style.scrollMarginTop = '20px'
         element.scrollIntoView()
-        window.scrollTo(0, 0)
     })
 }
 
@@ -225,4 +224,11 @@ test('progress loading and error states', async ({
     await preview.pressControl(t('common.back'))
     await saveQueryStates('progress-records', t('progress.records.link'))
     await saveQueryStates('share', `${t('common.share')}: Festival routine`)
+})
+
+test('share image without attempts', async ({ preview, saveScreenshot }) => {
+    await preview.pressControl(preview.t('common.tabs.Tricks'))
+    await preview.pressControl(preview.t('catalogue.cascade-3.name'))
+    await preview.pressControl(preview.t('tricks.detail.share'))
+    await saveScreenshot('share-empty')
 })

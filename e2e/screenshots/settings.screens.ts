@@ -17,11 +17,9 @@ function waitForMessage(preview, messageKey) {
 }
 
 function scrollToMessage(preview, messageKey) {
-    return preview.getText(preview.t(messageKey)).evaluate(element => {
-        element.scrollIntoView()
-        // scrollIntoView scrolls the page around the app too.
-        window.scrollTo(0, 0)
-    })
+    return preview
+        .getText(preview.t(messageKey))
+        .evaluate(element => element.scrollIntoView())
 }
 
 async function openFileChooser(page, preview, messageKey) {

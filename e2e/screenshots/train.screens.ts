@@ -1,4 +1,4 @@
-import { test } from './screenshot-fixture'
+import { simulateKeyboard, test } from './screenshot-fixture'
 
 test('Train and the microphone permission', async ({
     preview,
@@ -52,10 +52,18 @@ test('logging by hand and the summary', async ({ preview, saveScreenshot }) => {
     await preview.clickPanelControl('Stall reads')
     await preview.getText(t('common.retry')).click()
     await saveScreenshot('summary-loading')
+    await preview.clickPanelControl('Fail reads')
     await preview.clickPanelControl('Stall reads')
+    await preview.getText(t('common.failures.load.title')).waitFor()
+    await saveScreenshot('summary-error')
+    await preview.clickPanelControl('Fail reads')
+    await preview.pressControl(t('common.retry'))
     await preview.getControl(t('common.share')).waitFor()
     await saveScreenshot('summary-new-record')
 
+    await preview.pressControl(t('train.attemptForm.addTitle'))
+    await saveScreenshot('summary-add-attempt')
+    await preview.pressControl(t('common.cancel'))
     await preview.pressControl(/: 264 .*, 1:31$/)
     await saveScreenshot('summary-correct-attempt')
     await preview.pressControl(t('common.delete'))
@@ -63,4 +71,33 @@ test('logging by hand and the summary', async ({ preview, saveScreenshot }) => {
     await preview.pressControl(t('common.cancel'))
     await preview.pressControl(t('train.summary.deleteSession.action'))
     await saveScreenshot('summary-delete-session')
+})
+
+test('a dialog above the keyboard', async ({
+    page,
+    preview,
+    saveScreenshot,
+}) => {
+    await preview.pressControl(preview.t('train.logAttempt'))
+    await simulateKeyboard(page)
+    await preview.getControl(preview.t('train.attemptForm.catches')).fill('42')
+    await saveScreenshot('log-dialog-above-keyboard')
+})
+
+test('Train while it loads', async ({ page, preview, saveScreenshot }) => {
+    await preview.clickPanelControl('Stall reads')
+    await preview.runDataAction('Restart app')
+    // Reads resume for the startup and stall again as the tabs mount.
+    await page.getByLabel('Stall reads').evaluate(checkbox => {
+        new MutationObserver((_, observer) => {
+            if (document.querySelector('[role="tablist"]')) {
+                observer.disconnect()
+                checkbox.click()
+            }
+        }).observe(document.body, { childList: true, subtree: true })
+        checkbox.click()
+    })
+    await preview.getControl(preview.t('common.tabs.Train')).waitFor()
+    await preview.getControl(preview.t('common.loading')).waitFor()
+    await saveScreenshot('train-loading')
 })

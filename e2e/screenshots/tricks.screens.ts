@@ -1,10 +1,9 @@
-import { test } from './screenshot-fixture'
+import { simulateKeyboard, test } from './screenshot-fixture'
 
 const SAMPLE_TRICK_NAME = 'Festival routine'
 const NAME_OF_80_CHARACTERS =
     'The closing routine for the summer festival, with two pirouettes and a head roll'
 const SITESWAP_OF_200_CHARACTERS = '97531'.repeat(40)
-const KEYBOARD_HEIGHT = 260
 
 async function pressTranslatedControl(preview, key, options) {
     await preview.pressControl(preview.t(key, options))
@@ -14,15 +13,14 @@ async function fillField(preview, key, text) {
     await preview.getControl(preview.t(key)).fill(text)
 }
 
-async function scrollToEnd(page) {
+async function scrollToEnd(page, preview) {
+    await preview.waitUntilInteractive()
     await page.mouse.move(160, 300)
     // A virtualized list grows as it scrolls.
     for (let step = 0; step < 6; step++) {
         await page.mouse.wheel(0, 1500)
         await page.waitForTimeout(200)
     }
-    // The wheel also scrolls the page once the list has ended.
-    await page.evaluate(() => window.scrollTo(0, 0))
 }
 
 async function openSampleTricks(preview) {
@@ -54,7 +52,7 @@ test('tricks list', async ({ page, preview, saveScreenshot }) => {
 
     await openSampleTricks(preview)
     await saveScreenshot('tricks-list')
-    await scrollToEnd(page)
+    await scrollToEnd(page, preview)
     await saveScreenshot('tricks-list-end')
 
     await fillField(preview, 'tricks.list.search', 'kaskada')
@@ -97,7 +95,7 @@ test('built-in trick detail', async ({ page, preview, saveScreenshot }) => {
     await saveScreenshot('tricks-detail-paused')
     await pressTranslatedControl(preview, 'tricks.viewer.diagram')
     await saveScreenshot('tricks-detail-diagram')
-    await scrollToEnd(page)
+    await scrollToEnd(page, preview)
     await saveScreenshot('tricks-detail-end')
 
     await pressTranslatedControl(preview, 'common.back')
@@ -107,7 +105,7 @@ test('built-in trick detail', async ({ page, preview, saveScreenshot }) => {
         'catalogue.synchronous-fountain-4.name',
     )
     await preview.getControl(preview.t('tricks.detail.train')).waitFor()
-    await scrollToEnd(page)
+    await scrollToEnd(page, preview)
     await saveScreenshot('tricks-detail-no-attempts')
 })
 
@@ -147,7 +145,7 @@ test('deleted trick', async ({ preview, saveScreenshot }) => {
     await saveScreenshot('tricks-detail-missing')
 })
 
-test('trick editor', async ({ page, preview, saveScreenshot, viewport }) => {
+test('trick editor', async ({ page, preview, saveScreenshot }) => {
     await openEditor(preview)
     await saveScreenshot('tricks-editor-empty')
     await fillField(preview, 'tricks.editor.siteswap', '54')
@@ -178,11 +176,7 @@ test('trick editor', async ({ page, preview, saveScreenshot, viewport }) => {
         'tricks.notes',
         'Keep the 3s low.\nLook at the top of the 5s.',
     )
-    await page.setViewportSize({
-        ...viewport,
-        height: viewport.height - KEYBOARD_HEIGHT,
-    })
-    await page.waitForTimeout(500)
+    await simulateKeyboard(page)
     await saveScreenshot('tricks-editor-above-keyboard')
 })
 
