@@ -35,12 +35,13 @@ test('keeps a double tap that closes a screen from switching the tab', async ({
     page,
     preview,
 }) => {
-    await preview.pressControl('Tricks')
-    await preview.pressControl(preview.t('tricks.list.add'))
+    await preview.pressControl('Log an attempt by hand')
+    await preview.getControl('Catches').fill('20')
+    await preview.pressControl('Save')
 
-    await doubleTapControl({ page, preview }, 'Cancel')
+    await doubleTapControl({ page, preview }, 'Done')
 
-    await expect(preview.getControl(preview.t('tricks.list.add'))).toBeVisible()
+    await expect(preview.getControl('Start')).toBeVisible()
 })
 
 test('keeps a double tap that closes a dialog from pressing the row behind it', async ({
@@ -48,7 +49,7 @@ test('keeps a double tap that closes a dialog from pressing the row behind it', 
     preview,
 }) => {
     await preview.pressControl('Settings')
-    await preview.pressControl('Time')
+    await preview.pressControl('Language')
 
     await doubleTapControl({ page, preview }, 'Cancel')
 
