@@ -48,6 +48,7 @@ test('progress of three months', async ({
     await preview.pressControl(t('common.back'))
 
     await scrollToChart(preview)
+    await preview.waitUntilInteractive()
     await preview.phone.getByRole('slider').click()
     await saveScreenshot('progress-chart-touched')
 

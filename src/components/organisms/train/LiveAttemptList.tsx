@@ -7,9 +7,13 @@ import { SectionHeader } from '../../molecules/SectionHeader'
 import { formatDuration } from '../../../utils/format-duration'
 import { max } from 'd3-array'
 import { spacing } from '../../../theme/metrics'
+import { useLayoutSize } from '../../../hooks/use-layout-size'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { type ReactElement, memo } from 'react'
+
+/** In less height, as under a notice on a small phone, the heading would cut off the first row. */
+const MIN_HEIGHT_WITH_HEADING = 78
 
 interface LiveAttemptListProps {
     attempts: LiveAttempt[]
@@ -17,11 +21,14 @@ interface LiveAttemptListProps {
 
 function AttemptList({ attempts }: LiveAttemptListProps): ReactElement {
     const { t } = useTranslation()
+    const { height, onLayout } = useLayoutSize()
     const bestCatches = max(attempts, attempt => attempt.catches) ?? 0
 
     return (
-        <View style={styles.container}>
-            <SectionHeader title={t('live.thisSession')} />
+        <View onLayout={onLayout} style={styles.container}>
+            {height >= MIN_HEIGHT_WITH_HEADING && (
+                <SectionHeader title={t('live.thisSession')} />
+            )}
             <FlatList
                 data={[...attempts].reverse()}
                 keyExtractor={(_, index) => String(attempts.length - index)}
