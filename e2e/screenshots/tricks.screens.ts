@@ -165,7 +165,7 @@ test('trick editor', async ({ page, preview, saveScreenshot }) => {
 
     await pressTranslatedControl(preview, 'common.cancel')
     await saveScreenshot('tricks-dialog-discard')
-    await pressTranslatedControl(preview, 'tricks.editor.discard.cancel')
+    await pressTranslatedControl(preview, 'common.discard.cancel')
 
     await preview.clickPanelControl('Fail writes')
     await pressTranslatedControl(preview, 'common.save')

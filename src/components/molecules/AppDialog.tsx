@@ -19,8 +19,6 @@ interface AppDialogProps {
     title: string
     /** Called for the backdrop and Android's back button. */
     onDismiss: () => void
-    /** False keeps the dialog open on a tap outside it, so that typed text is not lost. */
-    isBackdropEnabled?: boolean
     /** Text buttons, with the main one last. */
     actions: ReactNode
     /** Rendered in a portal, outside the navigation context: run queries in the parent. */
@@ -31,7 +29,6 @@ interface AppDialogProps {
 export function AppDialog({
     title,
     onDismiss,
-    isBackdropEnabled = true,
     actions,
     children,
 }: AppDialogProps): ReactElement {
@@ -54,8 +51,6 @@ export function AppDialog({
                 <View style={styles.areaAboveKeyboard}>
                     <Modal
                         visible
-                        dismissable={isBackdropEnabled}
-                        dismissableBackButton
                         onDismiss={onDismiss}
                         overlayAccessibilityLabel={t('common.close')}
                         style={styles.modal}

@@ -39,6 +39,12 @@ export const common = {
     propCount_other: '{{count}} props',
     writeFailed:
         'That could not be saved. Check that your phone has free space.',
+    discard: {
+        title: 'Discard changes?',
+        message: 'What you entered has not been saved.',
+        confirm: 'Discard',
+        cancel: 'Keep editing',
+    },
     failures: {
         load: {
             title: 'This could not be loaded',

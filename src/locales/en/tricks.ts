@@ -86,12 +86,6 @@ export const tricks = {
         moreProps: 'More props',
         fixedPropCount: 'Set by the siteswap',
         suggestedPropCount: 'The siteswap suggests\u00a0{{propCount}}',
-        discard: {
-            title: 'Discard changes?',
-            message: 'What you entered has not been saved.',
-            confirm: 'Discard',
-            cancel: 'Keep editing',
-        },
     },
     siteswap: {
         empty: 'For example 531, (4,4) or [54]24.',

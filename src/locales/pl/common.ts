@@ -50,6 +50,12 @@ export const common: PolishMessages<typeof english> = {
     propCount_other: '{{count}} rekwizytu',
     writeFailed:
         'Nie udało się zapisać. Sprawdź, czy w telefonie jest wolne miejsce.',
+    discard: {
+        title: 'Odrzucić zmiany?',
+        message: 'Wprowadzone zmiany nie zostały zapisane.',
+        confirm: 'Odrzuć',
+        cancel: 'Edytuj dalej',
+    },
     failures: {
         load: {
             title: 'Nie udało się wczytać',

@@ -99,12 +99,6 @@ export const tricks: PolishMessages<typeof english> = {
         moreProps: 'Więcej rekwizytów',
         fixedPropCount: 'Wynika z siteswapu',
         suggestedPropCount: 'Według siteswapu: {{propCount}}',
-        discard: {
-            title: 'Odrzucić zmiany?',
-            message: 'Wprowadzone zmiany nie zostały zapisane.',
-            confirm: 'Odrzuć',
-            cancel: 'Edytuj dalej',
-        },
     },
     siteswap: {
         empty: 'Na przykład 531, (4,4) lub [54]24.',

@@ -1,6 +1,5 @@
-import { ConfirmDialog } from '../../components/molecules/ConfirmDialog'
+import { DiscardDialog } from '../../components/molecules/DiscardDialog'
 import { Keyboard } from 'react-native'
-import { useTranslation } from 'react-i18next'
 import {
     type NavigationAction,
     useNavigation,
@@ -16,7 +15,6 @@ interface DiscardGuardProps {
 export function DiscardGuard({
     hasUnsavedChanges,
 }: DiscardGuardProps): ReactElement | null {
-    const { t } = useTranslation()
     const navigation = useNavigation()
     const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
         null,
@@ -29,12 +27,8 @@ export function DiscardGuard({
 
     return (
         blockedAction && (
-            <ConfirmDialog
-                title={t('tricks.editor.discard.title')}
-                message={t('tricks.editor.discard.message')}
-                confirmLabel={t('tricks.editor.discard.confirm')}
-                cancelLabel={t('tricks.editor.discard.cancel')}
-                onConfirm={() => navigation.dispatch(blockedAction)}
+            <DiscardDialog
+                onDiscard={() => navigation.dispatch(blockedAction)}
                 onCancel={() => setBlockedAction(null)}
             />
         )

@@ -6,6 +6,7 @@ import { updateSettings } from '../../../src/services/data/settings'
 import {
     doublePressControl,
     enterText,
+    pressAndroidBackButton,
     pressControl,
     renderApp,
     runEvent,
@@ -169,6 +170,15 @@ describe('logging an attempt by hand', () => {
         expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
             'That could not be saved. Check that your phone has free space.',
         )
+    })
+
+    it("asks before Android's back button discards the typed count", async () => {
+        await fillLogDialog('20')
+
+        await pressAndroidBackButton()
+        await pressControl('Keep editing')
+
+        expect(screen.getByLabelText('Catches')).toHaveDisplayValue('20')
     })
 
     it('saves once for a double tap', async () => {

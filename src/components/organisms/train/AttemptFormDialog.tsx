@@ -1,13 +1,14 @@
 import { AppButton } from '../../atoms/AppButton'
 import { AppDialog } from '../../molecules/AppDialog'
 import type { AttemptResult } from '../../../models/attempt'
+import { DiscardDialog } from '../../molecules/DiscardDialog'
 import { FormTextField } from '../../molecules/FormTextField'
 import { StyleSheet } from 'react-native'
 import { attemptFormSchema } from '../../../models/attempt-form'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { zodResolver } from '@hookform/resolvers/zod'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 
 interface AttemptFormDialogProps {
     title: string
@@ -40,13 +41,25 @@ export function AttemptFormDialog({
               }
             : { catches: '', seconds: '' },
     })
+    const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
     const submitForm = handleSubmit(result => onSave(result))
 
+    if (isConfirmingDiscard) {
+        return (
+            <DiscardDialog
+                onDiscard={onCancel}
+                onCancel={() => setIsConfirmingDiscard(false)}
+            />
+        )
+    }
     return (
         <AppDialog
             title={title}
-            isBackdropEnabled={!formState.isDirty}
-            onDismiss={onCancel}
+            onDismiss={
+                formState.isDirty
+                    ? () => setIsConfirmingDiscard(true)
+                    : onCancel
+            }
             actions={
                 <>
                     {onDelete && (

@@ -1,0 +1,25 @@
+import { ConfirmDialog } from './ConfirmDialog'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+interface DiscardDialogProps {
+    onDiscard: () => void
+    onCancel: () => void
+}
+
+export function DiscardDialog({
+    onDiscard,
+    onCancel,
+}: DiscardDialogProps): ReactElement {
+    const { t } = useTranslation()
+    return (
+        <ConfirmDialog
+            title={t('common.discard.title')}
+            message={t('common.discard.message')}
+            confirmLabel={t('common.discard.confirm')}
+            cancelLabel={t('common.discard.cancel')}
+            onConfirm={onDiscard}
+            onCancel={onCancel}
+        />
+    )
+}
