@@ -1,6 +1,7 @@
 import type { PreviewAudioSource } from '../stand-ins/preview-audio-source'
 import type { ReactElement } from 'react'
 import { chooseBrowserFile } from '../stand-ins/browser-files'
+import { convertMsToSamples } from '../../src/detection/audio-format'
 import { decodeAudioFile } from '../stand-ins/browser-audio'
 import {
     generateDrops,
@@ -23,6 +24,7 @@ const SOUNDS: Record<string, () => Int16Array> = {
         generateRun({ catchCount: 52, endsWithDrop: true, seed: 3 }),
     '1,200 catches': () => generateRun({ catchCount: 1200, seed: 4 }),
     Silence: () => generateSilence({ durationMs: 7000 }),
+    'Dead microphone': () => new Int16Array(convertMsToSamples(15_000)),
     'Loud room': () => generateNoise({ durationMs: 15_000 }),
 }
 

@@ -59,3 +59,14 @@ test('every calibration step and failure', async ({
     await preview.getControl(t('common.done')).waitFor()
     await saveScreenshot('calibration-5-complete')
 })
+
+test('a dead microphone', async ({ preview, saveScreenshot }) => {
+    const { t } = preview
+    await preview.clickPanelControl('Accelerate sound')
+    await preview.pressControl(t('train.start'))
+    await preview.pressControl(t('train.microphone.allow'))
+    await preview.pressControl(t('calibration.begin'))
+    await preview.clickPanelControl('Dead microphone')
+    await preview.getText(t('calibration.failures.noSignal.title')).waitFor()
+    await saveScreenshot('calibration-2-no-signal')
+})

@@ -96,3 +96,22 @@ test('live loading and error states', async ({ preview, saveScreenshot }) => {
     await preview.getControl(preview.t('common.retry')).waitFor()
     await saveScreenshot('live-error')
 })
+
+test('idle and background pauses', async ({
+    page,
+    preview,
+    saveScreenshot,
+}) => {
+    await startLiveSession(preview)
+    await page.clock.setSystemTime(Date.now() + 301_000)
+    await preview.getText(preview.t('live.pauseReasons.idle')).waitFor()
+    await saveScreenshot('live-paused-idle')
+
+    await preview.pressControl(preview.t('live.resume'))
+    await page.evaluate(() => {
+        Object.defineProperty(document, 'hidden', { value: true })
+        document.dispatchEvent(new Event('visibilitychange'))
+    })
+    await preview.getText(preview.t('live.pauseReasons.background')).waitFor()
+    await saveScreenshot('live-paused-background')
+})
