@@ -1,6 +1,8 @@
 module.exports = {
     preset: '@react-native/jest-preset',
     resolver: 'react-native-reanimated/jest/resolver.js',
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     // The first render of <App> in a worker transforms React Native when the cache is empty.

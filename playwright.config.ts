@@ -10,6 +10,11 @@ export default defineConfig({
     expect: { timeout: 30_000 },
     reporter: 'list',
     workers: 2,
+    // The microphone test runs in real time, so it starts first and the others run beside it.
+    projects: [
+        { name: 'microphone', testMatch: 'microphone.spec.ts' },
+        { name: 'preview', testIgnore: 'microphone.spec.ts' },
+    ],
     use: {
         baseURL: `http://localhost:${port}`,
         actionTimeout: 30_000,
