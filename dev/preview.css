@@ -86,11 +86,16 @@ body {
 }
 
 .time-picker {
-    align-self: center;
-    border: 0;
-    background: none;
+    display: flex;
+    justify-content: center;
+    gap: 8px;
     color-scheme: light;
-    font: 48px 'BarlowCondensed-Bold';
+}
+
+.time-picker select {
+    padding: 4px 12px;
+    border-radius: 8px;
+    font: 36px 'BarlowCondensed-Bold';
 }
 
 .time-picker.dark {
