@@ -7,8 +7,8 @@ const compactTextSchema = z.string().overwrite(text => text.replace(/\s/g, ''))
 export const attemptFormSchema = z
     .object({
         catches: compactTextSchema
-            .regex(/^\d+$/)
-            .transform(Number)
+            .regex(/^\d+(,\d{3})*$/)
+            .transform(text => Number(text.replaceAll(',', '')))
             .pipe(attemptResultSchema.shape.catches),
         seconds: compactTextSchema
             .regex(/^\d*[.,]?\d*$/)
